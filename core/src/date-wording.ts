@@ -1,0 +1,44 @@
+import { type Language, locales, type Phrase } from './language';
+import { dateOf, type LocalDate, timeOf } from './local-date';
+
+const styles = {
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthYear: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof styles;
+
+const formats: Record<string, Intl.DateTimeFormat> = {};
+
+/** Words a calendar day. It is read as UTC, so the runtime's zone data plays no part. */
+export function formatDate(date: LocalDate, language: Language, style: DateStyle = 'long'): string {
+  const key = `${language} ${style}`;
+  formats[key] ??= new Intl.DateTimeFormat(locales[language], { ...styles[style], timeZone: 'UTC' });
+  return formats[key].format(new Date(date));
+}
+
+const at: Phrase<(time: string) => string> = {
+  en: (time) => `at ${time}`,
+  es: (time) => `a ${time.startsWith('01') ? 'la' : 'las'} ${time}`,
+  pt: (time) => `às ${time}`,
+};
+
+/** "Monday, February 1 at 09:00", from the wall clock in an instant that the server wrote. */
+export const formatDateTime = (instant: string, language: Language, style: DateStyle = 'long'): string =>
+  `${formatDate(dateOf(instant), language, style)} ${at[language](timeOf(instant))}`;
+
+/** "45 min", "1 h", "1 h 30 min": the same in every language. */
+export function formatDuration(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  const rest = minutes % 60;
+  return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
+}
+
+/** Spanish and Portuguese write days and months in lower case, except at the start of a line. */
+export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

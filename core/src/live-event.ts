@@ -1,0 +1,8 @@
+import type { AlertType } from './shapes/alert';
+import type { ChangeType } from './shapes/appointment';
+
+/** What the event stream carries. Events name records by id; the app fetches what changed. */
+export type LiveEvent =
+  | { type: 'appointment'; appointmentId: string; change: ChangeType }
+  | { type: 'alert'; appointmentId: string; alertId: string; alertType: AlertType; read: boolean }
+  | { type: 'changed'; appointmentId?: undefined };

@@ -1,0 +1,15 @@
+/** A name without its case, accents and spacing, for comparing, sorting and searching. */
+export const nameKey = (name: string): string =>
+  name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\p{Cf}]/gu, '')
+    .toLowerCase()
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** "Ana María Ruiz" as "A. Ruiz", for lock screens and calendars. */
+export function initialAndSurname(name: string): string {
+  const [first = '', ...rest] = name.normalize().trim().split(/\s+/);
+  return rest.length > 0 ? `${[...first][0]}. ${rest[rest.length - 1]}` : first;
+}

@@ -1,0 +1,151 @@
+import { attendances, statuses } from '../status';
+import {
+  blankable,
+  boolean,
+  count,
+  id,
+  inOrder,
+  instant,
+  instantOrWallClock,
+  language,
+  localDate,
+  pageFields,
+  string,
+  text,
+} from './fields';
+import { bufferMin, currency, durationMin, priceMinor } from './service';
+import { array, type Infer, nullable, object, oneOf, optional, partial, withDefault } from './shape';
+
+const actorKinds = ['patient', 'owner', 'staff', 'system'] as const;
+export type ActorKind = (typeof actorKinds)[number];
+
+const changeTypes = [
+  'booked',
+  'rescheduled',
+  'cancelled',
+  'edited',
+  'attendance',
+  'completed',
+  'no_show',
+] as const;
+export type ChangeType = (typeof changeTypes)[number];
+
+export const note = blankable(text(2000));
+export const reason = blankable(text(500));
+export const notify = withDefault(boolean, true).description(
+  'Tell the patient, on the channels they agreed to',
+);
+
+export const manualBookingFields = {
+  patientId: id,
+  serviceId: id,
+  locationId: id,
+  startAt: instantOrWallClock,
+  durationMin: optional(durationMin),
+  bufferMin: optional(bufferMin),
+  priceMinor: optional(priceMinor),
+  note,
+  notify,
+};
+export const manualBooking = object(manualBookingFields);
+export type ManualBooking = Infer<typeof manualBooking>;
+
+export const appointmentEditFields = {
+  serviceId: id,
+  locationId: id,
+  durationMin,
+  bufferMin,
+  priceMinor,
+  currency,
+  note,
+  paid: boolean,
+  attendance: oneOf(attendances),
+  notify,
+};
+export const appointmentEdit = partial(appointmentEditFields);
+export type AppointmentEdit = Infer<typeof appointmentEdit>;
+
+export const move = object({ startAt: instantOrWallClock, locationId: optional(id), notify });
+export type Move = Infer<typeof move>;
+
+export const cancellation = object({ reason, notify });
+
+export const bulkCancellation = object({
+  appointmentIds: array(id, 1000).min(1),
+  reason,
+  notify,
+  inviteToRebook: withDefault(boolean, false),
+});
+
+export const appointmentQuery = inOrder(
+  object({
+    from: optional(localDate),
+    to: optional(localDate),
+    status: optional(oneOf(statuses)),
+    attendance: optional(oneOf(attendances)),
+    locationId: optional(id),
+    patientId: optional(id),
+    seriesId: optional(id),
+    unpaid: optional(boolean.description('Only completed visits with a price that are not paid')),
+    unmarked: optional(boolean.description('Only visits that have ended and are still confirmed')),
+    order: withDefault(oneOf(['asc', 'desc']), 'asc'),
+    ...pageFields,
+  }),
+);
+export type AppointmentQuery = Infer<typeof appointmentQuery>;
+
+const replyFields = {
+  id,
+  professionalId: id,
+  patientId: id,
+  patient: object({
+    id,
+    name: string,
+    phone: nullable(string),
+    email: nullable(string),
+    language: nullable(language),
+  }),
+  serviceId: nullable(id),
+  serviceName: string,
+  locationId: nullable(id),
+  locationName: string,
+  seriesId: nullable(id),
+  startAt: instant,
+  endAt: instant,
+  durationMin: count,
+  bufferMin: count,
+  status: oneOf(statuses),
+  attendance: oneOf(attendances),
+  source: oneOf(['page', 'manual']),
+  origin: nullable(oneOf(['waitlist', 'recall'])),
+  priceMinor: count,
+  currency: string,
+  paid: boolean,
+  note: nullable(string),
+  noteHidden: boolean.description('There is a note that staff may neither read nor replace'),
+  cancelReason: nullable(string),
+  createdAt: instant,
+  updatedAt: instant,
+};
+
+export const appointment = object(replyFields);
+export type Appointment = Infer<typeof appointment>;
+
+export const appointmentDetail = object({
+  ...replyFields,
+  manageToken: string,
+  manageUrl: string,
+  meetingUrl: nullable(string),
+  extraPhone: nullable(string).description("Typed at booking, and not yet in the patient's record"),
+  extraEmail: nullable(string),
+  history: array(
+    object({
+      action: oneOf(changeTypes),
+      actor: oneOf(actorKinds),
+      actorEmail: nullable(string),
+      previousStartAt: nullable(instant),
+      at: instant,
+    }),
+  ),
+});
+export type AppointmentDetail = Infer<typeof appointmentDetail>;

@@ -1,0 +1,25 @@
+import { blankable, boolean, id, line, string, text, webAddress } from './fields';
+import { type Infer, nullable, object, partial, withDefault } from './shape';
+
+export const locationFields = {
+  name: line(120),
+  address: blankable(text(300)),
+  isOnline: withDefault(boolean, false),
+  meetingUrl: blankable(webAddress),
+  active: withDefault(boolean, true),
+};
+
+export const newLocation = object(locationFields);
+export const locationChanges = partial(locationFields);
+
+export const location = object({
+  id,
+  professionalId: id,
+  name: string,
+  address: nullable(string),
+  isOnline: boolean,
+  meetingUrl: nullable(string),
+  active: boolean,
+  inUse: boolean.description('It has future appointments, so it can only be deactivated'),
+});
+export type Location = Infer<typeof location>;

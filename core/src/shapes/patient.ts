@@ -1,0 +1,71 @@
+import {
+  birthDate,
+  blankable,
+  boolean,
+  count,
+  email,
+  id,
+  instant,
+  language,
+  line,
+  pageFields,
+  phone,
+  string,
+  text,
+} from './fields';
+import { type Infer, nullable, object, optional, partial, refine, type Shape, withDefault } from './shape';
+import { problems } from './validate';
+
+const contactFields = {
+  name: line(120),
+  phone: blankable(phone),
+  email: blankable(email),
+  consentWhatsApp: withDefault(boolean, false),
+  consentEmail: withDefault(boolean, false),
+};
+
+export const patientFields = {
+  ...contactFields,
+  birthDate: blankable(birthDate),
+  language: optional(nullable(language)),
+  notes: blankable(text(10_000)),
+  blocked: withDefault(boolean, false),
+};
+
+const reachable = <T extends { phone?: string | null; email?: string | null }>(shape: Shape<T>): Shape<T> =>
+  refine(shape, (details) => Boolean(details.phone || details.email), problems.contact, 'phone');
+
+/** What a patient types about themselves on the public page. */
+export const typedPatient = reachable(object(contactFields));
+export type TypedPatient = Infer<typeof typedPatient>;
+
+export const newPatient = reachable(object(patientFields));
+export type NewPatient = Infer<typeof newPatient>;
+
+export const patientChanges = partial(patientFields);
+export type PatientChanges = Infer<typeof patientChanges>;
+
+export const patientQuery = object({ q: blankable(line(120)), ...pageFields });
+
+const replyFields = {
+  id,
+  professionalId: id,
+  name: string,
+  phone: nullable(string),
+  email: nullable(string),
+  birthDate: nullable(string),
+  language: nullable(language),
+  consentWhatsApp: boolean,
+  consentEmail: boolean,
+  notes: nullable(string).description('Always null for staff'),
+  blocked: boolean.description('Cannot book online'),
+  possibleDuplicate: boolean,
+  erasureRequestedAt: nullable(instant),
+  createdAt: instant,
+};
+
+export const patient = object(replyFields);
+export type Patient = Infer<typeof patient>;
+
+export const patientDetail = object({ ...replyFields, completedCount: count, noShowCount: count });
+export type PatientDetail = Infer<typeof patientDetail>;

@@ -1,0 +1,99 @@
+import Joi from 'joi';
+import { isReservedSlug, isWellFormedSlug } from '../slug';
+import {
+  blankable,
+  boolean,
+  count,
+  id,
+  instant,
+  integer,
+  language,
+  line,
+  phone,
+  string,
+  text,
+} from './fields';
+import { array, type Infer, nullable, object, oneOf, partial, refine } from './shape';
+
+export const slugProblems = {
+  malformed: {
+    en: 'Use 3 to 30 lowercase letters, digits and hyphens, with no hyphen at either end',
+    es: 'Usa de 3 a 30 minúsculas, números y guiones, sin guion al inicio ni al final',
+    pt: 'Use de 3 a 30 letras minúsculas, números e hífens, sem hífen no início nem no fim',
+  },
+  reserved: {
+    en: 'This address is reserved',
+    es: 'Esta dirección está reservada',
+    pt: 'Este endereço é reservado',
+  },
+  taken: {
+    en: 'This address is already taken',
+    es: 'Esta dirección ya está en uso',
+    pt: 'Este endereço já está em uso',
+  },
+};
+
+export const slug = refine(
+  refine(Joi.string(), isWellFormedSlug, slugProblems.malformed),
+  (value) => !isReservedSlug(value),
+  slugProblems.reserved,
+);
+
+export const MAX_HORIZON_DAYS = 730;
+export const MAX_TRAVEL_MIN = 480;
+const NINETY_DAYS_MIN = 129_600;
+
+export const profileFields = {
+  name: line(120),
+  specialty: blankable(line(120)),
+  timezone: line(64),
+  slug,
+  bio: blankable(text(2000)),
+  published: boolean,
+  minNoticeMin: integer(0, NINETY_DAYS_MIN),
+  horizonDays: integer(1, MAX_HORIZON_DAYS),
+  cancelCutoffMin: integer(0, NINETY_DAYS_MIN),
+  travelMin: integer(0, MAX_TRAVEL_MIN),
+  publicPhone: blankable(phone),
+  licenceNumber: blankable(line(60)),
+  language,
+  country: nullable(Joi.string().uppercase().length(2).description('Null follows the time zone')),
+  hidePrices: boolean,
+};
+
+export const profileChanges = partial(profileFields);
+export type ProfileChanges = Infer<typeof profileChanges>;
+
+export const profile = object({
+  id,
+  authSub: id,
+  role: oneOf(['owner', 'staff']),
+  name: string,
+  specialty: string,
+  timezone: string,
+  slug: nullable(string),
+  pageUrl: nullable(string),
+  bio: string,
+  photoUrl: nullable(string),
+  published: boolean,
+  minNoticeMin: count,
+  horizonDays: count,
+  cancelCutoffMin: count,
+  travelMin: count,
+  publicPhone: nullable(string),
+  licenceNumber: nullable(string),
+  language,
+  country: string,
+  currency: string.description("The country's currency, as a default for prices"),
+  hidePrices: boolean,
+  now: instant.description("The server's time on the professional's clock"),
+  createdAt: instant,
+});
+export type Profile = Infer<typeof profile>;
+
+export const slugCheck = object({ available: boolean, message: nullable(string) });
+
+export const regions = object({
+  timezones: array(object({ name: string, country: string })),
+  countries: array(object({ code: string, name: string, currency: string })),
+});

@@ -1,0 +1,49 @@
+import Joi from 'joi';
+import { currencies } from '../money';
+import { boolean, count, id, integer, line, string } from './fields';
+import { array, type Infer, object, partial, refine, withDefault } from './shape';
+
+export const MAX_DURATION_MIN = 480;
+export const MAX_BUFFER_MIN = 240;
+
+export const durationMin = integer(5, MAX_DURATION_MIN);
+export const bufferMin = integer(0, MAX_BUFFER_MIN);
+export const priceMinor = integer(0, 100_000_000_000);
+export const currency = refine(Joi.string().uppercase(), (code) => currencies.includes(code), {
+  en: 'Use a currency code such as USD',
+  es: 'Usa un código de moneda como MXN',
+  pt: 'Use um código de moeda como BRL',
+}).description('ISO 4217');
+
+export const serviceFields = {
+  name: line(120),
+  durationMin,
+  bufferMin: withDefault(bufferMin, 0),
+  stepMin: withDefault(integer(5, MAX_DURATION_MIN), 15),
+  priceMinor,
+  currency,
+  locationIds: array(id, 100),
+  active: withDefault(boolean, true),
+  staffOnly: withDefault(boolean, false),
+  tidyOnly: withDefault(boolean, false),
+};
+
+export const newService = object(serviceFields);
+export const serviceChanges = partial(serviceFields);
+
+export const service = object({
+  id,
+  professionalId: id,
+  name: string,
+  durationMin: count,
+  bufferMin: count,
+  stepMin: count,
+  priceMinor: count,
+  currency: string,
+  locationIds: array(id),
+  active: boolean,
+  staffOnly: boolean.description('Left off the public page'),
+  tidyOnly: boolean.description('The page offers only starts that leave no dead gap'),
+  inUse: boolean.description('It has future appointments, so it can only be deactivated'),
+});
+export type Service = Infer<typeof service>;

@@ -1,0 +1,19 @@
+import { accounts } from './accounts';
+import { calendar } from './calendar';
+import { diary } from './diary';
+import { patients } from './patients';
+import { plumbing } from './plumbing';
+import { practice } from './practice';
+
+/**
+ * Applied in the order of their names. A table that points at another record of a practice does so with the
+ * professional's id as well, so that it can't point at another practice's.
+ */
+export const migrations: Record<string, string> = {
+  '010-accounts': accounts,
+  '020-practice': practice,
+  '030-patients': patients,
+  '040-diary': diary,
+  '050-plumbing': plumbing,
+  '060-calendar': calendar,
+};

@@ -1,0 +1,84 @@
+import type { Language } from '@careslot/core/language';
+import type { LocalDate } from '@careslot/core/local-date';
+import type { AlertType } from '@careslot/core/shapes/alert';
+import type { ActorKind, ChangeType } from '@careslot/core/shapes/appointment';
+import type { Attendance, Status } from '@careslot/core/status';
+import type { Generated, Selectable } from 'kysely';
+
+export interface DiaryTables {
+  series: {
+    id: Generated<string>;
+    professionalId: string;
+    patientId: string;
+    serviceId: string;
+    locationId: string;
+    everyWeeks: number;
+    startMin: number;
+    durationMin: number;
+    bufferMin: number;
+    priceMinor: number;
+    currency: string;
+    nextDate: LocalDate | null;
+  };
+  appointments: {
+    id: Generated<string>;
+    professionalId: string;
+    /** Null only while pending. */
+    patientId: string | null;
+    serviceId: string | null;
+    locationId: string | null;
+    seriesId: string | null;
+    serviceName: string;
+    locationName: string;
+    startAt: Date;
+    endAt: Date;
+    /** The end plus the buffer. */
+    occupiedUntil: Date;
+    status: Status;
+    attendance: Generated<Attendance>;
+    source: 'page' | 'manual';
+    origin: 'waitlist' | 'recall' | null;
+    priceMinor: number;
+    currency: string;
+    paid: Generated<boolean>;
+    note: string | null;
+    noteAuthor: ActorKind | null;
+    /** The name and language of the page booking. */
+    typedName: string | null;
+    language: Language | null;
+    /** Typed details that the patient's record lacks. They serve this appointment's messages only. */
+    extraPhone: string | null;
+    extraEmail: string | null;
+    extraConsentWhatsApp: Generated<boolean>;
+    extraConsentEmail: Generated<boolean>;
+    /** Rises whenever the patient's calendar invitation changes. */
+    revision: Generated<number>;
+    cancelReason: string | null;
+    cancelledBy: ActorKind | null;
+    cancelledAt: Date | null;
+    createdAt: Date;
+    updatedAt: Date;
+  };
+  appointmentHistory: {
+    id: Generated<number>;
+    professionalId: string;
+    appointmentId: string;
+    action: ChangeType;
+    actor: ActorKind;
+    accountId: string | null;
+    previousStartAt: Date | null;
+    at: Date;
+  };
+  alerts: {
+    id: Generated<string>;
+    position: Generated<number>;
+    professionalId: string;
+    appointmentId: string;
+    type: AlertType;
+    visitCount: number;
+    read: boolean;
+    at: Date;
+  };
+}
+
+export type AppointmentRow = Selectable<DiaryTables['appointments']>;

@@ -1,0 +1,38 @@
+import type { ConsentChannel } from '@careslot/core/consent';
+import type { Language } from '@careslot/core/language';
+import type { LocalDate } from '@careslot/core/local-date';
+import type { Generated, Selectable } from 'kysely';
+
+export interface PatientTables {
+  patients: {
+    id: Generated<string>;
+    professionalId: string;
+    name: string;
+    nameKey: string;
+    phone: string | null;
+    email: string | null;
+    birthDate: LocalDate | null;
+    language: Language | null;
+    consentWhatsApp: Generated<boolean>;
+    consentEmail: Generated<boolean>;
+    notes: string | null;
+    blocked: Generated<boolean>;
+    possibleDuplicate: Generated<boolean>;
+    erasureRequestedAt: Date | null;
+    createdAt: Date;
+  };
+  consents: {
+    id: Generated<number>;
+    professionalId: string;
+    patientId: string;
+    channel: ConsentChannel;
+    address: string | null;
+    granted: boolean;
+    source: 'page' | 'staff' | 'import' | 'stop' | 'unsubscribe';
+    /** The words that the person saw or sent. */
+    wording: string | null;
+    at: Date;
+  };
+}
+
+export type PatientRow = Selectable<PatientTables['patients']>;

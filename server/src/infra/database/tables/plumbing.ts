@@ -1,0 +1,24 @@
+import type { LiveEvent } from '@careslot/core/live-event';
+import type { Generated, JSONColumnType } from 'kysely';
+
+export interface PlumbingTables {
+  events: {
+    id: Generated<number>;
+    professionalId: string;
+    appointmentId: string | null;
+    data: JSONColumnType<LiveEvent>;
+    at: Date;
+  };
+  throttles: { key: string; count: number; expiresAt: Date };
+  outbox: {
+    id: Generated<number>;
+    professionalId: string | null;
+    patientId: string | null;
+    accountId: string | null;
+    recipient: string;
+    subject: string;
+    text: string;
+    html: string;
+    createdAt: Date;
+  };
+}

@@ -1,0 +1,73 @@
+import type { Language } from '@careslot/core/language';
+import type { LocalDate } from '@careslot/core/local-date';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
+
+export interface PracticeTables {
+  professionals: {
+    id: Generated<string>;
+    accountId: string;
+    name: Generated<string>;
+    specialty: Generated<string>;
+    timezone: Generated<string>;
+    slug: string | null;
+    bio: Generated<string>;
+    photoId: string | null;
+    published: Generated<boolean>;
+    minNoticeMin: Generated<number>;
+    horizonDays: Generated<number>;
+    cancelCutoffMin: Generated<number>;
+    travelMin: Generated<number>;
+    publicPhone: string | null;
+    licenceNumber: string | null;
+    language: Language;
+    /** Null follows the time zone. */
+    country: string | null;
+    hidePrices: Generated<boolean>;
+    deletionRequestedAt: Date | null;
+    createdAt: Date;
+  };
+  staff: { professionalId: string; accountId: string; createdAt: Date };
+  publishedSlugs: { hash: string; professionalId: string | null };
+  photos: { id: Generated<string>; professionalId: string; jpeg: Buffer };
+  locations: {
+    id: Generated<string>;
+    professionalId: string;
+    position: Generated<number>;
+    name: string;
+    address: string | null;
+    isOnline: boolean;
+    meetingUrl: string | null;
+    active: boolean;
+  };
+  services: {
+    id: Generated<string>;
+    professionalId: string;
+    position: Generated<number>;
+    name: string;
+    durationMin: number;
+    bufferMin: number;
+    stepMin: number;
+    priceMinor: number;
+    currency: string;
+    active: boolean;
+    staffOnly: boolean;
+    tidyOnly: boolean;
+  };
+  serviceLocations: { professionalId: string; serviceId: string; locationId: string };
+  availabilityRules: {
+    professionalId: string;
+    locationId: string;
+    weekday: number;
+    startMin: number;
+    endMin: number;
+  };
+  datedHours: {
+    professionalId: string;
+    locationId: string;
+    date: LocalDate;
+    ranges: JSONColumnType<[startMin: number, endMin: number][]>;
+  };
+  timeOff: { id: Generated<string>; professionalId: string; startAt: Date; endAt: Date; note: string | null };
+}
+
+export type Professional = Selectable<PracticeTables['professionals']>;
