@@ -90,6 +90,8 @@ export const instant = refine(instantOrWallClock, hasOffset, problems.offset).de
 
 export const pageFields = { cursor: optional(token), limit: withDefault(integer(1, 500), 100) };
 
+export const pageQuery = object(pageFields);
+
 export type Page<T> = { items: T[]; nextCursor: string | null };
 
 export const pageOf = <T>(item: Shape<T>): Shape<Page<T>> =>

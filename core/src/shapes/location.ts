@@ -10,7 +10,10 @@ export const locationFields = {
 };
 
 export const newLocation = object(locationFields);
+export type NewLocation = Infer<typeof newLocation>;
+
 export const locationChanges = partial(locationFields);
+export type LocationChanges = Infer<typeof locationChanges>;
 
 export const location = object({
   id,

@@ -29,7 +29,10 @@ export const serviceFields = {
 };
 
 export const newService = object(serviceFields);
+export type NewService = Infer<typeof newService>;
+
 export const serviceChanges = partial(serviceFields);
+export type ServiceChanges = Infer<typeof serviceChanges>;
 
 export const service = object({
   id,

@@ -21,7 +21,7 @@ export const object = <F extends Fields>(fields: F): Joi.ObjectSchema<ObjectOf<F
 
 /** The body of a PATCH: any of the fields, and no defaults. */
 export const partial = <F extends Fields>(fields: F): Joi.ObjectSchema<{ [K in keyof F]?: Infer<F[K]> }> =>
-  Joi.object(mapFields(fields, (shape) => shape.optional().$_setFlag('default', undefined)));
+  Joi.object(mapFields(fields, (shape) => shape.optional().prefs({ noDefaults: true })));
 
 export const optional = <T>(shape: Shape<T>): Shape<T | undefined> => shape.optional();
 

@@ -66,6 +66,8 @@ create table appointments (
   constraint no_double_booking
     exclude using gist (professional_id with =, tstzrange(start_at, occupied_until) with &&)
     where (status in ('pending', 'confirmed'))
+    -- Checked when the statement ends, so that a whole series can shift into its own old times.
+    deferrable initially immediate
 );
 create index on appointments (professional_id, start_at, id);
 create index on appointments (professional_id, created_at);

@@ -1,0 +1,10 @@
+import type { Feature } from '../../infra/context';
+import { photoRoutes } from './photo';
+import { routes } from './routes';
+
+export { changeSetUp, lockPractice, withPractice } from './lock';
+export { currentSlugFor } from './slugs';
+export { createPractice, hasFutureAppointments } from './store';
+export { updateProfile } from './update-profile';
+
+export const profile: Feature = { routes: [...routes, ...photoRoutes] };

@@ -1,0 +1,99 @@
+import type { Page } from '@careslot/core/shapes/fields';
+import type { NewService, Service, ServiceChanges } from '@careslot/core/shapes/service';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/database/database';
+import { found } from '../../infra/errors';
+import { readPosition, toPage } from '../../infra/pagination';
+import { hasFutureAppointments } from '../profile';
+
+const selectServices = (db: Db, professionalId: string, now: Date) =>
+  db
+    .selectFrom('services')
+    .select(['id', 'professionalId', 'name', 'durationMin', 'bufferMin', 'stepMin', 'priceMinor', 'currency'])
+    .select(['active', 'staffOnly', 'tidyOnly', hasFutureAppointments('services', now).as('inUse')])
+    .select(
+      sql<string[]>`array(
+        select l.id::text from service_locations sl
+        join locations l on l.id = sl.location_id
+        where sl.professional_id = services.professional_id and sl.service_id = services.id
+        order by l.position)`.as('locationIds'),
+    )
+    .where('professionalId', '=', professionalId);
+
+export async function listServices(
+  db: Db,
+  professionalId: string,
+  now: Date,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Service>> {
+  const rows = await selectServices(db, professionalId, now)
+    .select('position')
+    .where('position', '>', readPosition(cursor) ?? 0)
+    .orderBy('position')
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    limit,
+    ({ position: _, ...service }) => service,
+    (row) => row.position,
+  );
+}
+
+export const getService = async (db: Db, professionalId: string, now: Date, id: string): Promise<Service> =>
+  found(await selectServices(db, professionalId, now).where('id', '=', id).executeTakeFirst());
+
+async function offerAt(
+  db: Db,
+  professionalId: string,
+  serviceId: string,
+  locationIds: string[],
+): Promise<void> {
+  await db
+    .deleteFrom('serviceLocations')
+    .where('professionalId', '=', professionalId)
+    .where('serviceId', '=', serviceId)
+    .execute();
+  const { rows } = await sql<{ locationId: string }>`
+    insert into service_locations (professional_id, service_id, location_id)
+    select professional_id, ${serviceId}, id from locations
+    where professional_id = ${professionalId} and id = any(${locationIds}::uuid[])
+    returning location_id`.execute(db);
+  for (const id of locationIds) found(rows.find((row) => row.locationId === id));
+}
+
+export async function insertService(
+  db: Db,
+  professionalId: string,
+  { locationIds, ...fields }: NewService,
+): Promise<string> {
+  const { id } = await db
+    .insertInto('services')
+    .values({ ...fields, professionalId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await offerAt(db, professionalId, id, locationIds);
+  return id;
+}
+
+export async function updateService(
+  db: Db,
+  professionalId: string,
+  id: string,
+  { locationIds, ...changes }: ServiceChanges,
+): Promise<void> {
+  found(
+    await db
+      .updateTable('services')
+      .set({ ...changes, id })
+      .where('professionalId', '=', professionalId)
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+  if (locationIds) await offerAt(db, professionalId, id, locationIds);
+}
+
+export async function deleteService(db: Db, professionalId: string, id: string): Promise<void> {
+  await db.deleteFrom('services').where('professionalId', '=', professionalId).where('id', '=', id).execute();
+}

@@ -1,0 +1,53 @@
+import type { Logger } from 'pino';
+import type { Clock } from '../ports/clock';
+import type { Mailer } from '../ports/mailer';
+import type { Database, Db, Tx } from './database/database';
+import type { EventHub } from './events';
+import type { Route } from './http/route';
+import type { Jobs } from './jobs';
+import type { Keys } from './keys';
+import type { Settings } from './settings';
+
+/** What the server is built from. `main.ts` picks the real ones, and tests their own. */
+export interface Deps {
+  settings: Settings;
+  database: Database;
+  jobs: Jobs;
+  log: Logger;
+  clock: Clock;
+  mailer: Mailer;
+}
+
+/** The kinds of change that features can listen to. The feature that announces one adds it to this interface. */
+// biome-ignore lint/suspicious/noEmptyInterface: filled by declaration merging
+export interface Topics {}
+
+/** Runs inside the change's transaction, so it must use `tx` and call no outside service. */
+export type Listener<Topic extends keyof Topics> = (
+  ctx: Context,
+  tx: Tx,
+  change: Topics[Topic],
+) => Promise<void>;
+
+/** Brings a linked calendar's busy blocks up to date, giving up quickly and never throwing. */
+export interface BusyTimes {
+  /** For a page whose blocks are stale. */
+  refresh(ctx: Context, professionalId: string): Promise<void>;
+  /** For a booking or a move into this time. */
+  checkLive(ctx: Context, professionalId: string, time: { startAt: Date; endAt: Date }): Promise<void>;
+}
+
+export interface Context extends Deps {
+  db: Db;
+  keys: Keys;
+  events: EventHub;
+  busyTimes?: BusyTimes;
+  announce<Topic extends keyof Topics>(tx: Tx, topic: Topic, change: Topics[Topic]): Promise<void>;
+}
+
+export interface Feature {
+  routes?: Route[];
+  listeners?: { [Topic in keyof Topics]?: Listener<Topic> };
+  /** Declares jobs and starts whatever runs in the background. It may return a function that stops it. */
+  start?(ctx: Context): void | Promise<void> | Promise<() => Promise<void>> | (() => Promise<void>);
+}

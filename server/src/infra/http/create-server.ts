@@ -1,0 +1,67 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import sse from '@fastify/sse';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import type { Context } from '../context';
+import { Refusal } from '../errors';
+import { networkOf } from '../throttle';
+import { refusalFor } from './refusal-for';
+import { languageOf, registerRoutes } from './register-routes';
+import type { Route } from './route';
+
+const MAX_JSON_BYTES = 100_000;
+const REQUESTS_PER_MINUTE = 1200;
+
+function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalFor(error, request);
+  reply
+    .code(refusal.status)
+    .type('application/json')
+    .send(refusal.toReply(languageOf(request)));
+}
+
+export async function createServer(ctx: Context, routes: Route[]): Promise<FastifyInstance> {
+  const server = fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // Links carry tokens, so no URL is ever logged.
+    disableRequestLogging: true,
+    trustProxy: ctx.settings.trustProxy,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 120_000,
+    routerOptions: { ignoreTrailingSlash: true, maxParamLength: 2000 },
+    frameworkErrors: refuse,
+  });
+
+  server.addHook('onRoute', ({ method, url, config }) => {
+    if (!config?.access) throw new Error(`${method} ${url} does not declare who may call it`);
+  });
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  server.setErrorHandler(refuse);
+  server.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
+
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    strictTransportSecurity: ctx.settings.publicUrl.startsWith('https:'),
+  });
+  await server.register(rateLimit, {
+    max: REQUESTS_PER_MINUTE,
+    keyGenerator: (request) => networkOf(request.ip),
+    // Behind a local proxy that isn't trusted, every visitor has this address and would share one allowance.
+    allowList: ['127.0.0.1', networkOf('::1')],
+  });
+  await server.register(sse);
+
+  registerRoutes(server, ctx, routes);
+  return server;
+}

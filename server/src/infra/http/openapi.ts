@@ -1,0 +1,98 @@
+import type { Shape } from '@careslot/core/shapes/shape';
+import { errorCodes } from '../errors';
+import { type Route, statusOf } from './route';
+
+interface JsonSchema {
+  type?: string | string[];
+  enum?: unknown[];
+  properties?: Record<string, JsonSchema>;
+  required?: string[];
+  items?: JsonSchema;
+}
+
+/** joi leaves null out of the values of an enum that allows it. */
+function withNullValues(schema: JsonSchema): JsonSchema {
+  if (schema.enum && schema.type?.includes('null') && !schema.enum.includes(null)) schema.enum.push(null);
+  for (const child of [...Object.values(schema.properties ?? {}), schema.items])
+    if (child) withNullValues(child);
+  return schema;
+}
+
+export const toJsonSchema = (shape: Shape): JsonSchema =>
+  withNullValues(shape['~standard'].jsonSchema.input({ target: 'draft-2020-12' }));
+
+function parameters(place: 'path' | 'query', shape: Shape | undefined): object[] {
+  const { properties = {}, required = [] } = shape ? toJsonSchema(shape) : {};
+  return Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema,
+  }));
+}
+
+const json = (schema: object): object => ({ 'application/json': { schema } });
+
+function requestBody({ body, accepts }: Route): object | undefined {
+  if (typeof accepts === 'object') {
+    return {
+      required: true,
+      description: `Up to ${accepts.maxBytes} bytes`,
+      content: { '*/*': { schema: {} } },
+    };
+  }
+  const schema = body && toJsonSchema(body);
+  return schema && { required: Boolean(schema.required?.length), content: json(schema) };
+}
+
+function operation(route: Route): object {
+  const { summary, access, params, query, reply, produces } = route;
+  const content = reply
+    ? json(toJsonSchema(reply))
+    : produces && { [produces]: { schema: { type: 'string' } } };
+  return {
+    summary,
+    'x-access': access,
+    security: access === 'public' ? [] : [{ token: [] }],
+    parameters: [...parameters('path', params), ...parameters('query', query)],
+    requestBody: requestBody(route),
+    responses: {
+      [statusOf(route)]: { description: summary, content },
+      default: { description: 'A refusal', content: json({ $ref: '#/components/schemas/Error' }) },
+    },
+  };
+}
+
+const errorSchema = {
+  type: 'object',
+  required: ['code', 'message'],
+  properties: {
+    code: { type: 'string', enum: errorCodes },
+    message: { type: 'string' },
+    fields: { type: 'object', additionalProperties: { type: 'string' } },
+  },
+};
+
+/** The OpenAPI document of every route but the pages. */
+export function describeApi(routes: Route[]): object {
+  const paths: Record<string, Record<string, object>> = {};
+  for (const route of routes.filter(
+    ({ produces, accepts }) => !produces?.startsWith('text/html') && accepts !== 'form',
+  )) {
+    const path = route.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [route.method.toLowerCase()]: operation(route) };
+  }
+  return {
+    openapi: '3.1.0',
+    info: {
+      title: 'Careslot',
+      version: '1',
+      description: 'Staff choose a practice with the X-Professional-Id header.',
+    },
+    paths,
+    components: {
+      securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
+      schemas: { Error: errorSchema },
+    },
+  };
+}

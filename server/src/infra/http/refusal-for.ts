@@ -1,0 +1,20 @@
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { Refusal } from '../errors';
+
+const unreadableBody = {
+  en: 'The request could not be read. Check its address, its content type and that its body is valid JSON.',
+  es: 'No se pudo leer la solicitud. Revisa la dirección, el tipo de contenido y que el cuerpo sea JSON válido.',
+  pt: 'Não foi possível ler a solicitação. Confira o endereço, o tipo de conteúdo e se o corpo é um JSON válido.',
+};
+
+/** What to tell the caller about any error. One that we didn't expect is logged and stays private. */
+export function refusalFor(error: unknown, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error as FastifyError;
+  if (statusCode === 404 || statusCode === 414) return new Refusal('not_found');
+  if (statusCode === 413) return new Refusal('too_large');
+  if (statusCode === 429) return new Refusal('rate_limited');
+  if (statusCode < 500) return new Refusal('invalid', unreadableBody);
+  request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  return new Refusal('internal');
+}

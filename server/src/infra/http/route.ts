@@ -1,0 +1,57 @@
+import type { Language } from '@careslot/core/language';
+import type { Shape } from '@careslot/core/shapes/shape';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import type { Session } from '../session-token';
+import type { Caller } from './caller';
+
+interface CallerByAccess {
+  /** Anyone. */
+  public: null;
+  /** Any signed-in account, with or without a practice. */
+  account: Session;
+  /** The owner of the practice or one of their staff. */
+  team: Caller;
+  owner: Caller;
+}
+
+export type Access = keyof CallerByAccess;
+
+export interface Input<A extends Access, Params, Query, Body> {
+  caller: CallerByAccess[A];
+  params: Params;
+  query: Query;
+  body: Body;
+  /** From `Accept-Language`. */
+  language: Language;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+interface Definition<A extends Access, Params, Query, Body, Reply> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: A;
+  /** A path that doesn't fit answers 404. */
+  params?: Shape<Params>;
+  query?: Shape<Query>;
+  body?: Shape<Body>;
+  /** JSON unless stated. With `maxBytes`, `request.body` is the upload's bytes under any content type. */
+  accepts?: 'form' | { maxBytes: number };
+  /** The JSON reply. A route with neither this nor `produces` answers 204. */
+  reply?: Shape<Reply>;
+  /** The content type of a reply that is not JSON. */
+  produces?: string;
+  status?: number;
+  handle(input: Input<A, Params, Query, Body>, ctx: Context): Promise<NoInfer<Reply>>;
+}
+
+export type Route = Definition<Access, unknown, unknown, unknown, unknown>;
+
+export const route = <A extends Access, Params = never, Query = never, Body = never, Reply = unknown>(
+  definition: Definition<A, Params, Query, Body, Reply>,
+): Route => definition as unknown as Route;
+
+export const statusOf = ({ status, reply, produces }: Route): number =>
+  status ?? (reply || produces ? 200 : 204);

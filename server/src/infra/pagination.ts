@@ -1,0 +1,33 @@
+import { count, type Page } from '@careslot/core/shapes/fields';
+import type { Shape } from '@careslot/core/shapes/shape';
+import { check, problems } from '@careslot/core/shapes/validate';
+import { invalid } from './errors';
+
+/** Where the previous page ended. */
+export function readCursor<T>(cursor: string | undefined, shape: Shape<T>): T | undefined {
+  if (cursor === undefined) return undefined;
+  try {
+    const result = check(shape, JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    if ('value' in result) return result.value;
+  } catch {
+    // Not JSON, so not a cursor of ours.
+  }
+  throw invalid({ cursor: problems.invalid });
+}
+
+/** Makes a page from a query that asked for `limit + 1` rows. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  limit: number,
+  view: (row: Row) => Item,
+  cursorOf: (row: Row) => unknown,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(view),
+    nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(cursorOf(last))).toString('base64url'),
+  };
+}
+
+/** The cursor of a list that is ordered by a number. */
+export const readPosition = (cursor: string | undefined): number | undefined => readCursor(cursor, count);
