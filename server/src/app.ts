@@ -1,7 +1,15 @@
 import type { FastifyInstance } from 'fastify';
+import { alerts } from './features/alerts';
+import { appointments } from './features/appointments';
+import { availability } from './features/availability';
+import { booking } from './features/booking';
 import { locations } from './features/locations';
+import { patients } from './features/patients';
 import { profile } from './features/profile';
 import { services } from './features/services';
+import { slots } from './features/slots';
+import { stats } from './features/stats';
+import { stream } from './features/stream';
 import type { Context, Deps, Feature } from './infra/context';
 import { openEventHub } from './infra/events';
 import { createServer } from './infra/http/create-server';
@@ -11,7 +19,19 @@ import { createKeys } from './infra/keys';
 import { forgetExpiredAllowances } from './infra/throttle';
 
 /** Listeners run in this order. */
-const features: Feature[] = [profile, locations, services];
+const features: Feature[] = [
+  profile,
+  locations,
+  services,
+  availability,
+  slots,
+  patients,
+  appointments,
+  booking,
+  alerts,
+  stream,
+  stats,
+];
 
 let apiDocument: string | undefined;
 

@@ -2,7 +2,7 @@ import { idParams, pageOf, pageQuery } from '@careslot/core/shapes/fields';
 import { location, locationChanges, newLocation } from '@careslot/core/shapes/location';
 import { Refusal } from '../../infra/errors';
 import { type Route, route } from '../../infra/http/route';
-import { changeSetUp } from '../profile';
+import { changePractice } from '../profile';
 import { deleteLocation, getLocation, insertLocation, listLocations, updateLocation } from './store';
 
 export const routes: Route[] = [
@@ -24,7 +24,7 @@ export const routes: Route[] = [
     reply: location,
     status: 201,
     handle: ({ caller, body }, ctx) =>
-      changeSetUp(ctx, caller.practice.id, async (tx, { id: professionalId }) =>
+      changePractice(ctx, caller.practice.id, async (tx, { id: professionalId }) =>
         getLocation(tx, professionalId, ctx.clock.now(), await insertLocation(tx, professionalId, body)),
       ),
   }),
@@ -47,7 +47,7 @@ export const routes: Route[] = [
     body: locationChanges,
     reply: location,
     handle: ({ caller, params, body }, ctx) =>
-      changeSetUp(ctx, caller.practice.id, async (tx, practice) => {
+      changePractice(ctx, caller.practice.id, async (tx, practice) => {
         await updateLocation(tx, practice.id, params.id, body);
         return getLocation(tx, practice.id, ctx.clock.now(), params.id);
       }),
@@ -59,7 +59,7 @@ export const routes: Route[] = [
     access: 'owner',
     params: idParams,
     handle: ({ caller, params }, ctx) =>
-      changeSetUp(ctx, caller.practice.id, async (tx, practice) => {
+      changePractice(ctx, caller.practice.id, async (tx, practice) => {
         const { inUse } = await getLocation(tx, practice.id, ctx.clock.now(), params.id);
         if (inUse) throw new Refusal('in_use');
         await deleteLocation(tx, practice.id, params.id);

@@ -2,7 +2,7 @@ import type { Feature } from '../../infra/context';
 import { photoRoutes } from './photo';
 import { routes } from './routes';
 
-export { changeSetUp, lockPractice, withPractice } from './lock';
+export { changePractice, lockPractice, withPractice } from './lock';
 export { currentSlugFor } from './slugs';
 export { createPractice, hasFutureAppointments } from './store';
 export { updateProfile } from './update-profile';

@@ -23,7 +23,7 @@ export const withPractice = <T>(ctx: Context, professionalId: string, change: Ch
   ctx.db.transaction().execute(async (tx) => change(tx, await lockPractice(tx, 'id', professionalId)));
 
 /** Like `withPractice`, and tells the practice's open apps to fetch again. */
-export const changeSetUp = <T>(ctx: Context, professionalId: string, change: Change<T>): Promise<T> =>
+export const changePractice = <T>(ctx: Context, professionalId: string, change: Change<T>): Promise<T> =>
   withPractice(ctx, professionalId, async (tx, practice) => {
     const result = await change(tx, practice);
     await publishEvents(tx, professionalId, ctx.clock.now(), [{ type: 'changed' }]);

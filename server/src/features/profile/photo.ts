@@ -5,7 +5,7 @@ import { found, invalid } from '../../infra/errors';
 import type { Caller } from '../../infra/http/caller';
 import { uploadOf } from '../../infra/http/register-routes';
 import { type Route, route } from '../../infra/http/route';
-import { changeSetUp } from './lock';
+import { changePractice } from './lock';
 import { updatePractice } from './store';
 import { text } from './text';
 import { viewProfile } from './view';
@@ -31,7 +31,7 @@ async function toPortrait(upload: Buffer): Promise<Buffer> {
 }
 
 const replacePhoto = (ctx: Context, caller: Caller, jpeg: Buffer | null): Promise<Profile> =>
-  changeSetUp(ctx, caller.practice.id, async (tx, { id: professionalId }) => {
+  changePractice(ctx, caller.practice.id, async (tx, { id: professionalId }) => {
     await tx.deleteFrom('photos').where('professionalId', '=', professionalId).execute();
     const photo =
       jpeg &&

@@ -6,7 +6,7 @@ import type { Professional } from '../../infra/database/tables/practice';
 import { invalid, Refusal } from '../../infra/errors';
 import { readPhone } from '../../infra/regions';
 import { zoneSpelling } from '../../infra/zones';
-import { changeSetUp } from './lock';
+import { changePractice } from './lock';
 import { isSlugFree, keepSlug, lockSlug } from './slugs';
 import { hasSomethingToBook, updatePractice } from './store';
 import { text } from './text';
@@ -42,7 +42,7 @@ export const updateProfile = (
   professionalId: string,
   changes: ProfileChanges,
 ): Promise<Professional> =>
-  changeSetUp(ctx, professionalId, async (tx, before) => {
+  changePractice(ctx, professionalId, async (tx, before) => {
     const wanted = withChanges(before, changes);
     if (wanted.slug && wanted.slug !== before.slug) {
       await lockSlug(tx, wanted.slug);

@@ -2,7 +2,7 @@ import { idParams, pageOf, pageQuery } from '@careslot/core/shapes/fields';
 import { newService, service, serviceChanges } from '@careslot/core/shapes/service';
 import { Refusal } from '../../infra/errors';
 import { type Route, route } from '../../infra/http/route';
-import { changeSetUp } from '../profile';
+import { changePractice } from '../profile';
 import { deleteService, getService, insertService, listServices, updateService } from './store';
 
 export const routes: Route[] = [
@@ -24,7 +24,7 @@ export const routes: Route[] = [
     reply: service,
     status: 201,
     handle: ({ caller, body }, ctx) =>
-      changeSetUp(ctx, caller.practice.id, async (tx, { id: professionalId }) =>
+      changePractice(ctx, caller.practice.id, async (tx, { id: professionalId }) =>
         getService(tx, professionalId, ctx.clock.now(), await insertService(tx, professionalId, body)),
       ),
   }),
@@ -46,7 +46,7 @@ export const routes: Route[] = [
     body: serviceChanges,
     reply: service,
     handle: ({ caller, params, body }, ctx) =>
-      changeSetUp(ctx, caller.practice.id, async (tx, practice) => {
+      changePractice(ctx, caller.practice.id, async (tx, practice) => {
         await updateService(tx, practice.id, params.id, body);
         return getService(tx, practice.id, ctx.clock.now(), params.id);
       }),
@@ -58,7 +58,7 @@ export const routes: Route[] = [
     access: 'owner',
     params: idParams,
     handle: ({ caller, params }, ctx) =>
-      changeSetUp(ctx, caller.practice.id, async (tx, practice) => {
+      changePractice(ctx, caller.practice.id, async (tx, practice) => {
         const { inUse } = await getService(tx, practice.id, ctx.clock.now(), params.id);
         if (inUse) throw new Refusal('in_use');
         await deleteService(tx, practice.id, params.id);

@@ -1,0 +1,79 @@
+import { appointment } from './appointment';
+import {
+  blankable,
+  clockTime,
+  id,
+  inOrder,
+  instant,
+  instantOrWallClock,
+  integer,
+  line,
+  localDate,
+  pageFields,
+  string,
+} from './fields';
+import { array, type Infer, nullable, object, optional, refine, type Shape } from './shape';
+import { problems } from './validate';
+
+const rangeFields = { start: clockTime, end: clockTime };
+
+const forwards = <T extends { start: string; end: string }>(shape: Shape<T>): Shape<T> =>
+  refine(shape, ({ start, end }) => start < end, problems.endBeforeStart, 'end');
+
+const timeRange = forwards(object(rangeFields));
+export type TimeRange = Infer<typeof timeRange>;
+
+export const weeklyHours = object({
+  rules: array(forwards(object({ weekday: integer(0, 6).description('0 is Sunday'), ...rangeFields })), 200),
+});
+export type WeeklyHours = Infer<typeof weeklyHours>;
+
+export const hoursForDate = object({ ranges: array(timeRange, 30).description('None means closed') });
+
+export const datedHours = object({ date: localDate, ranges: array(timeRange) });
+export type DatedHours = Infer<typeof datedHours>;
+
+export const newTimeOff = inOrder(
+  refine(
+    object({
+      startAt: optional(instantOrWallClock),
+      endAt: optional(instantOrWallClock),
+      from: optional(localDate),
+      to: optional(localDate),
+      note: blankable(line(200)),
+    }),
+    ({ startAt, endAt, from, to }) =>
+      from || to ? Boolean(from && to && !startAt && !endAt) : Boolean(startAt && endAt),
+    {
+      en: 'Give either from and to, or startAt and endAt',
+      es: 'Indica from y to, o bien startAt y endAt',
+      pt: 'Informe from e to, ou então startAt e endAt',
+    },
+  ),
+);
+export type NewTimeOff = Infer<typeof newTimeOff>;
+
+export const timeOffQuery = object({ from: optional(localDate), ...pageFields });
+
+const timeOffFields = {
+  id,
+  professionalId: id,
+  startAt: instant,
+  endAt: instant,
+  note: nullable(string).description('Always null for staff'),
+};
+
+export const timeOff = object(timeOffFields);
+export type TimeOff = Infer<typeof timeOff>;
+
+export const savedTimeOff = object({
+  ...timeOffFields,
+  appointments: array(appointment).description('The confirmed visits that it covers. None is cancelled.'),
+});
+
+export const timeline = object({
+  days: array(object({ date: localDate, hours: array(object({ locationId: id, ...rangeFields })) })),
+  timeOff: array(timeOff),
+  busy: array(object({ startAt: instant, endAt: instant })).description('From the linked calendar'),
+});
+export type Timeline = Infer<typeof timeline>;

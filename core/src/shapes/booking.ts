@@ -1,0 +1,93 @@
+import { attendances, statuses } from '../status';
+import { note, reason } from './appointment';
+import { boolean, count, id, instant, language, line, string, text, token } from './fields';
+import { typedPatient } from './patient';
+import { array, type Infer, nullable, object, oneOf, optional } from './shape';
+
+export const slugParams = object({ slug: line(100) });
+export const tokenParams = object({ token });
+
+const professionalFields = {
+  name: string,
+  specialty: string,
+  photoUrl: nullable(string),
+  timezone: string,
+  publicPhone: nullable(string),
+  country: string,
+};
+
+export const publicProfile = object({
+  ...professionalFields,
+  slug: string,
+  bio: string,
+  licenceNumber: nullable(string),
+  language,
+  horizonDays: count,
+  cancelCutoffMin: count,
+  services: array(
+    object({
+      id,
+      name: string,
+      durationMin: count,
+      priceMinor: nullable(count).description('Null when the professional hides prices'),
+      currency: string,
+      locationIds: array(id),
+    }),
+  ),
+  locations: array(object({ id, name: string, address: nullable(string), isOnline: boolean })),
+});
+export type PublicProfile = Infer<typeof publicProfile>;
+
+/** A field that people never see, and that only a robot fills. */
+export const honeypot = optional(text(500).allow('').description('Leave this out'));
+
+export const pageBooking = object({
+  slug: line(100),
+  serviceId: id,
+  locationId: id,
+  startAt: instant,
+  patient: typedPatient,
+  note,
+  language: optional(language),
+  website: honeypot,
+});
+export type PageBooking = Infer<typeof pageBooking>;
+
+export const bookingReceipt = object({
+  appointmentId: id,
+  status: oneOf(statuses),
+  manageToken: string,
+  manageUrl: string,
+});
+export type BookingReceipt = Infer<typeof bookingReceipt>;
+
+export const managedAppointment = object({
+  appointmentId: id,
+  status: oneOf(statuses),
+  attendance: oneOf(attendances),
+  patientName: string,
+  language,
+  startAt: instant,
+  endAt: instant,
+  serviceId: nullable(id),
+  serviceName: string,
+  priceMinor: nullable(count),
+  currency: string,
+  locationId: nullable(id),
+  locationName: string,
+  address: nullable(string),
+  isOnline: boolean,
+  meetingUrl: nullable(string),
+  professional: object({
+    ...professionalFields,
+    slug: nullable(string).description('Null while unpublished'),
+  }),
+  changeDeadline: instant,
+  canChange: boolean.description('Cancelling and rescheduling are still open'),
+  canReply: boolean.description('The patient can still say whether they are coming'),
+});
+export type ManagedAppointment = Infer<typeof managedAppointment>;
+
+export const patientCancellation = object({ reason });
+export const patientMove = object({ startAt: instant });
+export const patientReply = object({ attendance: oneOf(['coming', 'not_coming']) });

@@ -1,0 +1,94 @@
+import { daysBetween } from '../local-date';
+import { id, inOrder, instant, instantOrWallClock, line, localDate, string } from './fields';
+import { bufferMin, durationMin } from './service';
+import { array, type Infer, nullable, object, oneOf, optional, refine, type Shape } from './shape';
+
+const MAX_SPAN_DAYS = 62;
+
+const spanFields = { from: localDate, to: localDate };
+
+const span = <T extends { from: string; to: string }>(shape: Shape<T>): Shape<T> =>
+  refine(
+    inOrder(shape),
+    ({ from, to }) => daysBetween(from, to) < MAX_SPAN_DAYS,
+    {
+      en: `Ask for at most ${MAX_SPAN_DAYS} days at a time`,
+      es: `Pide como máximo ${MAX_SPAN_DAYS} días a la vez`,
+      pt: `Peça no máximo ${MAX_SPAN_DAYS} dias por vez`,
+    },
+    'to',
+  );
+
+export const spanQuery = span(object(spanFields));
+
+export const publicSlotQuery = span(
+  object({ slug: line(100), serviceId: id, locationId: id, ...spanFields }),
+);
+
+/** A visit that staff want to place: a new one of a service, or an appointment that is being moved. */
+const visitFields = {
+  serviceId: optional(id),
+  appointmentId: optional(id),
+  locationId: id,
+  durationMin: optional(durationMin),
+  bufferMin: optional(bufferMin),
+};
+
+const namesVisit = <T extends { serviceId?: string; appointmentId?: string }>(shape: Shape<T>): Shape<T> =>
+  refine(
+    shape,
+    (query) => Boolean(query.serviceId || query.appointmentId),
+    { en: 'Choose a service', es: 'Elige un servicio', pt: 'Escolha um serviço' },
+    'serviceId',
+  );
+
+export const staffSlotQuery = namesVisit(
+  span(
+    object({
+      ...visitFields,
+      ...spanFields,
+      as: optional(
+        oneOf(['patient']).description('Apply the notice, the horizon and tidy-only, as the page does'),
+      ),
+    }),
+  ),
+);
+export type StaffSlotQuery = Infer<typeof staffSlotQuery>;
+
+export const timeCheckQuery = namesVisit(object({ ...visitFields, startAt: instantOrWallClock }));
+export type TimeCheckQuery = Infer<typeof timeCheckQuery>;
+
+const emptyReasons = [
+  'past',
+  'beyond_horizon',
+  'closed',
+  'too_short',
+  'notice',
+  'time_off',
+  'booked',
+  'calendar',
+  'travel',
+  'untidy',
+] as const;
+export type EmptyReason = (typeof emptyReasons)[number];
+
+const slotFields = {
+  timezone: string,
+  slots: array(instant),
+  suggested: array(instant).description('The slots that leave no dead gap'),
+};
+
+export const slotList = object(slotFields);
+export type SlotList = Infer<typeof slotList>;
+
+export const explainedSlotList = object({
+  ...slotFields,
+  reason: nullable(oneOf(emptyReasons)).description('Why there are none'),
+});
+
+const warnings = ['overlap', 'past', 'outside_hours', 'time_off', 'calendar', 'travel'] as const;
+export type Warning = (typeof warnings)[number];
+
+export const warningList = array(oneOf(warnings)).description('Only overlap stops a manual booking');
+
+export const timeCheck = object({ warnings: warningList });

@@ -1,0 +1,84 @@
+import type { ManualBooking } from '@careslot/core/shapes/appointment';
+import type { AppointmentRow } from '../../infra/database/tables/diary';
+import { found } from '../../infra/errors';
+import { parseInstant } from '../../infra/zones';
+import { getPatient } from '../patients';
+import { type Lengths, timesOf } from '../slots';
+import { type Desk, recordChange, type Telling } from './change';
+import { chooseLocation, chooseService } from './choices';
+import { insertAppointments, type NewAppointment } from './store';
+
+/** A visit to store. What it leaves out is the same for every new appointment. */
+export type Booking = Omit<NewAppointment, 'professionalId' | 'status' | 'createdAt' | 'updatedAt'>;
+
+export function toRow(
+  { ctx, practice }: Desk,
+  booking: Booking,
+  status: 'pending' | 'confirmed',
+): NewAppointment {
+  const now = ctx.clock.now();
+  return { ...booking, professionalId: practice.id, status, createdAt: now, updatedAt: now };
+}
+
+export async function bookAppointments(
+  desk: Desk,
+  bookings: Booking[],
+  telling: Telling,
+): Promise<AppointmentRow[]> {
+  const rows = await insertAppointments(
+    desk.tx,
+    bookings.map((booking) => toRow(desk, booking, 'confirmed')),
+  );
+  await recordChange(
+    desk,
+    'booked',
+    rows.map((after) => ({ before: null, after })),
+    telling,
+  );
+  return rows;
+}
+
+export interface ManualTerms extends Lengths {
+  priceMinor: number;
+  currency: string;
+  /** The visit at one start. */
+  at(startAt: Date): Booking;
+}
+
+/** Resolves what staff chose, with the service's values for whatever they left alone. */
+export async function manualTerms(
+  desk: Desk,
+  choice: Omit<ManualBooking, 'startAt' | 'notify'>,
+): Promise<ManualTerms> {
+  const patient = await getPatient(desk.tx, desk.practice.id, choice.patientId);
+  const service = await chooseService(desk, choice.serviceId);
+  const location = await chooseLocation(desk, choice.locationId);
+  const {
+    durationMin = service.durationMin,
+    bufferMin = service.bufferMin,
+    priceMinor = service.priceMinor,
+  } = choice;
+  const price = { priceMinor, currency: service.currency };
+  return {
+    durationMin,
+    bufferMin,
+    ...price,
+    at: (startAt) => ({
+      ...timesOf(startAt, { durationMin, bufferMin }),
+      ...price,
+      ...location,
+      patientId: patient.id,
+      serviceId: service.serviceId,
+      serviceName: service.serviceName,
+      source: 'manual',
+      note: choice.note,
+      noteAuthor: choice.note ? desk.actor.kind : null,
+    }),
+  };
+}
+
+export async function bookManually(desk: Desk, booking: ManualBooking): Promise<AppointmentRow> {
+  const terms = await manualTerms(desk, booking);
+  const startAt = parseInstant(booking.startAt, desk.practice.timezone);
+  return found((await bookAppointments(desk, [terms.at(startAt)], booking))[0]);
+}

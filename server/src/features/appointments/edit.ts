@@ -1,0 +1,82 @@
+import type { AppointmentEdit } from '@careslot/core/shapes/appointment';
+import type { AppointmentRow } from '../../infra/database/tables/diary';
+import { found, Refusal } from '../../infra/errors';
+import type { Caller } from '../../infra/http/caller';
+import { updatePatient } from '../patients';
+import { lengthsOf, timesOf } from '../slots';
+import type { Desk } from './change';
+import { chooseLocation, chooseService } from './choices';
+import { setAttendance } from './mark';
+import type { AppointmentPatch } from './store';
+import { updateAppointments } from './update';
+import { hidesFrom } from './view';
+
+function notePatch(
+  { actor }: Desk,
+  before: AppointmentRow,
+  note: string | null | undefined,
+): AppointmentPatch {
+  if (note === undefined) return {};
+  if (before.note !== null && hidesFrom(actor.kind, before.noteAuthor)) {
+    if (note !== null) throw new Refusal('forbidden');
+    // Staff read a hidden note as null, and sending that back must not erase it.
+    return {};
+  }
+  return note === before.note ? {} : { note, noteAuthor: note === null ? null : actor.kind };
+}
+
+/** Changing the service changes its name on the visit and nothing else, unless the edit says so. */
+export async function editAppointment(
+  desk: Desk,
+  stored: AppointmentRow,
+  edit: AppointmentEdit,
+): Promise<void> {
+  const { attendance, notify = true, ...fields } = edit;
+  if (attendance) await setAttendance(desk, stored, attendance);
+  if (Object.keys(fields).length === 0) return;
+
+  const before = { ...stored, attendance: attendance ?? stored.attendance };
+  const service =
+    edit.serviceId && edit.serviceId !== before.serviceId
+      ? await chooseService(desk, edit.serviceId)
+      : undefined;
+  const location =
+    edit.locationId && edit.locationId !== before.locationId
+      ? await chooseLocation(desk, edit.locationId)
+      : undefined;
+  const times = timesOf(before.startAt, { ...lengthsOf(before), ...fields });
+  const changesInvitation = location !== undefined || times.endAt.getTime() !== before.endAt.getTime();
+  await updateAppointments(
+    desk,
+    'edited',
+    [before],
+    {
+      ...times,
+      ...location,
+      ...notePatch(desk, before, edit.note),
+      serviceId: service?.serviceId,
+      serviceName: service?.serviceName,
+      priceMinor: edit.priceMinor,
+      currency: edit.currency,
+      paid: edit.paid,
+      revision: before.revision + Number(changesInvitation),
+    },
+    { notify: notify && changesInvitation },
+  );
+}
+
+/** Moves the details that were typed at booking into the patient's record, with the consent given for them. */
+export async function acceptDetails(desk: Desk, caller: Caller, appointment: AppointmentRow): Promise<void> {
+  const { extraPhone, extraEmail } = appointment;
+  if (!extraPhone && !extraEmail) return;
+  await updatePatient(desk.ctx, desk.tx, caller, found(appointment.patientId), {
+    ...(extraPhone && { phone: extraPhone, consentWhatsApp: appointment.extraConsentWhatsApp }),
+    ...(extraEmail && { email: extraEmail, consentEmail: appointment.extraConsentEmail }),
+  });
+  await updateAppointments(desk, 'edited', [appointment], {
+    extraPhone: null,
+    extraEmail: null,
+    extraConsentWhatsApp: false,
+    extraConsentEmail: false,
+  });
+}

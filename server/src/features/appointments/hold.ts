@@ -1,0 +1,24 @@
+import type { Context } from '../../infra/context';
+import { defineJob } from '../../infra/jobs';
+import { type Booking, toRow } from './book';
+import type { Desk } from './change';
+import { deleteHold, insertAppointments } from './store';
+
+const HOLD_SECONDS = 4;
+
+const releaseAbandonedHold = defineJob<{ appointmentId: string }>('release-hold');
+
+/** Keeps a time while a linked calendar is checked. If the process dies meanwhile, a job frees the time. */
+export async function holdTime(desk: Desk, booking: Booking & { id: string }): Promise<void> {
+  await insertAppointments(desk.tx, [toRow(desk, booking, 'pending')]);
+  await desk.ctx.jobs.send(
+    desk.tx,
+    releaseAbandonedHold,
+    { appointmentId: booking.id },
+    { startAfter: HOLD_SECONDS },
+  );
+}
+
+export function releaseAbandonedHolds({ jobs, db }: Context): void {
+  jobs.work(releaseAbandonedHold, ({ appointmentId }) => deleteHold(db, appointmentId));
+}

@@ -1,0 +1,27 @@
+import type { Attendance } from '@careslot/core/status';
+import type { AppointmentRow } from '../../infra/database/tables/diary';
+import type { Desk } from './change';
+import { requireAllowed, updateAppointments } from './update';
+
+export async function setAttendance(
+  desk: Desk,
+  appointment: AppointmentRow,
+  attendance: Attendance,
+): Promise<void> {
+  requireAllowed(desk, 'confirm', appointment);
+  if (appointment.attendance !== attendance)
+    await updateAppointments(desk, 'attendance', [appointment], { attendance });
+}
+
+const outcomes = { complete: 'completed', 'no-show': 'no_show' } as const;
+
+export async function markOutcome(
+  desk: Desk,
+  appointment: AppointmentRow,
+  action: keyof typeof outcomes,
+): Promise<void> {
+  const status = outcomes[action];
+  if (appointment.status === status) return;
+  requireAllowed(desk, action, appointment);
+  await updateAppointments(desk, status, [appointment], { status });
+}

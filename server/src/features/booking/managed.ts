@@ -1,0 +1,75 @@
+import { DAY_MS, MINUTE_MS } from '@careslot/core/local-date';
+import type { ManagedAppointment } from '@careslot/core/shapes/booking';
+import type { Context } from '../../infra/context';
+import type { AppointmentRow } from '../../infra/database/tables/diary';
+import type { Professional } from '../../infra/database/tables/practice';
+import { found } from '../../infra/errors';
+import { managedAppointmentId } from '../../infra/links';
+import { formatInstant } from '../../infra/zones';
+import { introduce } from './public-profile';
+
+const LINK_LIFE_MS = 30 * DAY_MS;
+
+/** What a manage link opens. Only `view` may be shown to its holder. */
+export interface Managed {
+  appointment: AppointmentRow;
+  practice: Professional;
+  view: ManagedAppointment;
+}
+
+export const changeDeadline = (appointment: AppointmentRow, practice: Professional): Date =>
+  new Date(appointment.startAt.getTime() - practice.cancelCutoffMin * MINUTE_MS);
+
+export async function openManaged(ctx: Context, manageToken: string): Promise<Managed> {
+  const now = ctx.clock.now();
+  const { recordName, recordLanguage, address, isOnline, locationMeetingUrl, ...appointment } = found(
+    await ctx.db
+      .selectFrom('appointments as a')
+      .innerJoin('patients as p', 'p.id', 'a.patientId')
+      .leftJoin('locations as l', 'l.id', 'a.locationId')
+      .selectAll('a')
+      .select([
+        'p.name as recordName',
+        'p.language as recordLanguage',
+        'l.address',
+        'l.isOnline',
+        'l.meetingUrl as locationMeetingUrl',
+      ])
+      .where('a.id', '=', found(managedAppointmentId(ctx, manageToken)))
+      .where('a.endAt', '>', new Date(now.getTime() - LINK_LIFE_MS))
+      .executeTakeFirst(),
+  );
+  const practice = found(
+    await ctx.db
+      .selectFrom('professionals')
+      .selectAll()
+      .where('id', '=', appointment.professionalId)
+      .where('deletionRequestedAt', 'is', null)
+      .executeTakeFirst(),
+  );
+  const isConfirmed = appointment.status === 'confirmed';
+  const deadline = changeDeadline(appointment, practice);
+  const view: ManagedAppointment = {
+    appointmentId: appointment.id,
+    status: appointment.status,
+    attendance: appointment.attendance,
+    patientName: appointment.typedName ?? recordName,
+    language: appointment.language ?? recordLanguage ?? practice.language,
+    startAt: formatInstant(appointment.startAt, practice.timezone),
+    endAt: formatInstant(appointment.endAt, practice.timezone),
+    serviceId: appointment.serviceId,
+    serviceName: appointment.serviceName,
+    priceMinor: practice.hidePrices ? null : appointment.priceMinor,
+    currency: appointment.currency,
+    locationId: appointment.locationId,
+    locationName: appointment.locationName,
+    address: isOnline ? null : address,
+    isOnline: isOnline ?? false,
+    meetingUrl: isConfirmed && isOnline ? locationMeetingUrl : null,
+    professional: { ...introduce(ctx, practice), slug: practice.published ? practice.slug : null },
+    changeDeadline: formatInstant(deadline, practice.timezone),
+    canChange: isConfirmed && now <= deadline,
+    canReply: isConfirmed && now < appointment.startAt,
+  };
+  return { appointment, practice, view };
+}

@@ -1,0 +1,25 @@
+import type { Phrase, Text } from '@careslot/core/language';
+import { formatPhone } from '@careslot/core/phone';
+
+export const text = {
+  tooManyBookings: {
+    en: 'There have been too many bookings from here. Try again later, or contact the practice.',
+    es: 'Se han hecho demasiadas reservas desde aquí. Inténtalo más tarde o comunícate con el consultorio.',
+    pt: 'Foram feitos agendamentos demais daqui. Tente mais tarde ou fale com o consultório.',
+  },
+  tooManyMoves: {
+    en: 'This appointment has been changed too often today. Please contact the practice.',
+    es: 'Esta cita se ha cambiado demasiadas veces hoy. Comunícate con el consultorio.',
+    pt: 'Esta consulta foi alterada vezes demais hoje. Fale com o consultório.',
+  },
+  leaveEmpty: { en: 'Leave this field empty', es: 'Deja este campo vacío', pt: 'Deixe este campo vazio' },
+} satisfies Text;
+
+export function notAvailable(publicPhone: string | null): Phrase {
+  const phone = publicPhone && formatPhone(publicPhone);
+  return {
+    en: `Slot just taken. Choose another time${phone ? `, or call ${phone}` : ''}.`,
+    es: `Ese horario se acaba de ocupar. Elige otro${phone ? ` o llama al ${phone}` : ''}.`,
+    pt: `Esse horário acabou de ser ocupado. Escolha outro${phone ? ` ou ligue para ${phone}` : ''}.`,
+  };
+}

@@ -1,0 +1,22 @@
+import type { Feature } from '../../infra/context';
+import { routes } from './routes';
+
+export { type Diary, type Hours, openTime, rangesOn } from './diary';
+export { warningsFor } from './explain';
+export { findSlots, type Search } from './find-slots';
+export { loadHours } from './hours';
+export { coveredBy, type Interval, mergeIntervals } from './intervals';
+export {
+  dayOf,
+  type ExplainedSlots,
+  explainSlots,
+  isOnOffer,
+  listSlots,
+  loadFreshPlace,
+  requireOnPage,
+} from './offer';
+export { patientSearch, type Wish } from './search';
+export { loadPlace, type Place } from './store';
+export { type Lengths, lengthsOf, occupiedMinOf, timesOf } from './visit-times';
+
+export const slots: Feature = { routes };
