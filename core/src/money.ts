@@ -10,24 +10,23 @@ const digitsOf = (currency: string): number => minorDigits.get(currency) ?? 2;
 
 const formats: Record<string, Intl.NumberFormat> = {};
 
-/** Whole amounts have no decimals. The country picks the separators and the local symbol. */
+/** The country picks the separators and the local symbol. */
 export function formatMoney(
   amountMinor: number,
   currency: string,
   language: Language,
   country?: string,
 ): string {
-  const amount = amountMinor / 10 ** digitsOf(currency);
-  const digits = Number.isInteger(amount) ? 0 : digitsOf(currency);
+  const digits = digitsOf(currency);
   const locale = country ? `${language}-${country}` : locales[language];
-  const key = `${locale} ${currency} ${digits}`;
+  const key = `${locale} ${currency}`;
   formats[key] ??= new Intl.NumberFormat(locale, {
     style: 'currency',
     currency,
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
   });
-  return formats[key].format(amount);
+  return formats[key].format(amountMinor / 10 ** digits);
 }
 
 /** The amount as a plain decimal, such as `19.99`, for a form field or a spreadsheet. */

@@ -1,13 +1,18 @@
 import type { FastifyInstance } from 'fastify';
+import { accounts } from './features/accounts';
 import { alerts } from './features/alerts';
 import { appointments } from './features/appointments';
+import { audit } from './features/audit';
 import { availability } from './features/availability';
 import { booking } from './features/booking';
+import { erasure } from './features/erasure';
 import { locations } from './features/locations';
 import { patients } from './features/patients';
 import { profile } from './features/profile';
+import { series } from './features/series';
 import { services } from './features/services';
 import { slots } from './features/slots';
+import { staff } from './features/staff';
 import { stats } from './features/stats';
 import { stream } from './features/stream';
 import type { Context, Deps, Feature } from './infra/context';
@@ -16,6 +21,7 @@ import { createServer } from './infra/http/create-server';
 import { describeApi } from './infra/http/openapi';
 import { type Route, route } from './infra/http/route';
 import { createKeys } from './infra/keys';
+import { oauthCallback } from './infra/oauth';
 import { forgetExpiredAllowances } from './infra/throttle';
 
 /** Listeners run in this order. */
@@ -27,16 +33,22 @@ const features: Feature[] = [
   slots,
   patients,
   appointments,
+  series,
   booking,
   alerts,
   stream,
   stats,
+  accounts,
+  staff,
+  audit,
+  erasure,
 ];
 
 let apiDocument: string | undefined;
 
 export const routes: Route[] = [
   ...features.flatMap((feature) => feature.routes ?? []),
+  oauthCallback,
   route({
     method: 'GET',
     path: '/openapi.json',
@@ -66,10 +78,11 @@ export async function buildApp(deps: Deps): Promise<App> {
   const server = await createServer(ctx, routes);
   server.addHook('preClose', async () => ctx.events.interruptAll());
 
-  deps.jobs.every('forget-allowances', '17 * * * *', () => forgetExpiredAllowances(ctx));
-  for (const feature of features) {
-    const stop = await feature.start?.(ctx);
-    if (stop) server.addHook('onClose', () => stop());
-  }
+  for (const feature of features) feature.start?.(ctx);
+  deps.jobs.every('tidy', '17 * * * *', async () => {
+    for (const tidy of [forgetExpiredAllowances, ...features.flatMap((feature) => feature.tidy ?? [])]) {
+      await tidy(ctx).catch((err: unknown) => deps.log.error({ err }, 'could not tidy'));
+    }
+  });
   return { server, ctx };
 }

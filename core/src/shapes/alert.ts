@@ -1,7 +1,15 @@
 import { boolean, count, id, instant, string } from './fields';
 import { array, type Infer, nullable, object, oneOf, optional } from './shape';
 
-const alertTypes = ['booked', 'cancelled', 'rescheduled', 'not_coming', 'clash', 'erasure_request'] as const;
+const alertTypes = [
+  'booked',
+  'cancelled',
+  'rescheduled',
+  'not_coming',
+  'clash',
+  'series_clash',
+  'erasure_request',
+] as const;
 export type AlertType = (typeof alertTypes)[number];
 
 const alert = object({

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Clock } from '../ports/clock';
+import type { Identity } from '../ports/identity';
 import type { Mailer } from '../ports/mailer';
 import type { Database, Db, Tx } from './database/database';
 import type { EventHub } from './events';
@@ -8,14 +9,18 @@ import type { Jobs } from './jobs';
 import type { Keys } from './keys';
 import type { Settings } from './settings';
 
-/** What the server is built from. `main.ts` picks the real ones, and tests their own. */
-export interface Deps {
+export interface Adapters {
+  mailer: Mailer;
+  identity?: Identity;
+}
+
+/** What the server is built from. */
+export interface Deps extends Adapters {
   settings: Settings;
   database: Database;
   jobs: Jobs;
   log: Logger;
   clock: Clock;
-  mailer: Mailer;
 }
 
 /** The kinds of change that features can listen to. The feature that announces one adds it to this interface. */
@@ -48,6 +53,8 @@ export interface Context extends Deps {
 export interface Feature {
   routes?: Route[];
   listeners?: { [Topic in keyof Topics]?: Listener<Topic> };
-  /** Declares jobs and starts whatever runs in the background. It may return a function that stops it. */
-  start?(ctx: Context): void | Promise<void> | Promise<() => Promise<void>> | (() => Promise<void>);
+  /** Declares its jobs and sweepers. */
+  start?(ctx: Context): void;
+  /** Run every hour, to remove what has expired. */
+  tidy?: ((ctx: Context) => Promise<void>)[];
 }

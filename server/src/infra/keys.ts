@@ -68,7 +68,9 @@ export function createKeys(secret: string): Keys {
     },
     decrypt(purpose, sealed) {
       const bytes = Buffer.from(sealed, 'base64url');
-      const cipher = createDecipheriv('aes-256-gcm', derive(purpose), bytes.subarray(0, NONCE_BYTES));
+      const cipher = createDecipheriv('aes-256-gcm', derive(purpose), bytes.subarray(0, NONCE_BYTES), {
+        authTagLength: TAG_BYTES,
+      });
       cipher.setAuthTag(bytes.subarray(-TAG_BYTES));
       return Buffer.concat([
         cipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)),

@@ -43,6 +43,16 @@ export function networkOf(ip: string): string {
   return address.kind() === 'ipv6' ? address.toByteArray().slice(0, 8).join('.') : address.toString();
 }
 
+/** Behind a local proxy that isn't trusted, every visitor has such an address and would share one allowance. */
+export const isLoopback = (ip: string): boolean =>
+  ipaddr.isValid(ip) && ipaddr.process(ip).range() === 'loopback';
+
+/** Takes back one use, for a limit that should count only failures. */
+export async function refund({ db, keys }: Context, allowances: Allowance[]): Promise<void> {
+  const hashes = allowances.map(({ key }) => keys.hash('throttle', key));
+  await db.updateTable('throttles').set({ count: sql`count - 1` }).where('key', 'in', hashes).execute();
+}
+
 export async function forgetExpiredAllowances({ db, clock }: Context): Promise<void> {
   await db.deleteFrom('throttles').where('expiresAt', '<=', clock.now()).execute();
 }

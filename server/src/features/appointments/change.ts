@@ -14,6 +14,7 @@ export interface Actor {
 }
 
 export const thePatient: Actor = { kind: 'patient', accountId: null };
+export const theSystem: Actor = { kind: 'system', accountId: null };
 
 /** A write to the diary under way: the transaction that holds the practice's lock, and who is acting. */
 export interface Desk {

@@ -4,10 +4,10 @@ import { routes } from './routes';
 
 export { type Booking, bookAppointments, type ManualTerms, manualTerms } from './book';
 export { cancelAppointments } from './cancel';
-export { type AppointmentChange, atDesk, type Desk, thePatient } from './change';
+export { type AppointmentChange, atDesk, type Desk, thePatient, theSystem } from './change';
 export { chooseLocation } from './choices';
 export { holdTime } from './hold';
-export { listCovered } from './list';
+export { listCovered, listSeries } from './list';
 export { setAttendance } from './mark';
 export { moveAppointments } from './reschedule';
 export { appointmentAction } from './routes';

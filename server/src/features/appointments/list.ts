@@ -65,3 +65,11 @@ export async function listCovered(
     .execute();
   return rows.map((row) => viewAppointment(caller, row));
 }
+
+export async function listSeries(db: Db, caller: Caller, seriesId: string): Promise<Appointment[]> {
+  const rows = await selectListed(db, caller.practice.id)
+    .where('a.seriesId', '=', seriesId)
+    .orderBy('a.startAt')
+    .execute();
+  return rows.map((row) => viewAppointment(caller, row));
+}

@@ -14,7 +14,7 @@ export async function moveAppointments(
   desk: Desk,
   moves: Relocation[],
   telling: Telling,
-  also?: Partial<LocationChoice & Pick<AppointmentRow, 'origin' | 'seriesId'>>,
+  also?: Partial<LocationChoice & Pick<AppointmentRow, 'origin'>>,
 ): Promise<void> {
   for (const { appointment } of moves) requireAllowed(desk, 'reschedule', appointment);
   const real = moves.filter(

@@ -7,6 +7,7 @@ import {
   patientQuery,
 } from '@careslot/core/shapes/patient';
 import { type Route, route } from '../../infra/http/route';
+import { recordView } from '../audit';
 import { changePractice } from '../profile';
 import { addPatient, erasePatient, updatePatient } from './save';
 import { searchPatients } from './search';
@@ -44,8 +45,9 @@ export const routes: Route[] = [
     access: 'team',
     params: idParams,
     reply: patientDetail,
-    async handle({ caller, params }, { db }) {
-      const row = await getPatientWithCounts(db, caller.practice.id, params.id);
+    async handle({ caller, params }, ctx) {
+      const row = await getPatientWithCounts(ctx.db, caller.practice.id, params.id);
+      await recordView(ctx, caller, row.id);
       return {
         ...viewPatient(caller, row),
         completedCount: row.completedCount,

@@ -4,7 +4,7 @@ import { routes } from './routes';
 
 export { changePractice, lockPractice, withPractice } from './lock';
 export { currentSlugFor } from './slugs';
-export { createPractice, hasFutureAppointments } from './store';
+export { createPractice, hasFutureAppointments, updatePractice } from './store';
 export { updateProfile } from './update-profile';
 
 export const profile: Feature = { routes: [...routes, ...photoRoutes] };

@@ -4,5 +4,5 @@ import { forgetOldEvents } from './store';
 
 export const stream: Feature = {
   routes,
-  start: (ctx) => ctx.jobs.every('forget-events', '23 * * * *', () => forgetOldEvents(ctx)),
+  tidy: [forgetOldEvents],
 };

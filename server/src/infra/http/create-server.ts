@@ -6,10 +6,11 @@ import fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
-import { networkOf } from '../throttle';
+import { isLoopback, networkOf } from '../throttle';
 import { refusalFor } from './refusal-for';
 import { languageOf, registerRoutes } from './register-routes';
 import type { Route } from './route';
@@ -29,7 +30,7 @@ export async function createServer(ctx: Context, routes: Route[]): Promise<Fasti
   const server = fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Links carry tokens, so no URL is ever logged.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: ctx.settings.trustProxy,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 120_000,
@@ -57,8 +58,7 @@ export async function createServer(ctx: Context, routes: Route[]): Promise<Fasti
   await server.register(rateLimit, {
     max: REQUESTS_PER_MINUTE,
     keyGenerator: (request) => networkOf(request.ip),
-    // Behind a local proxy that isn't trusted, every visitor has this address and would share one allowance.
-    allowList: ['127.0.0.1', networkOf('::1')],
+    allowList: (request) => isLoopback(request.ip),
   });
   await server.register(sse);
 

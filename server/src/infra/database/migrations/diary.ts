@@ -15,6 +15,7 @@ create table series (
   currency text not null,
   -- The first date of an open-ended series that has no appointment yet. Null once the series has an end.
   next_date date,
+  next_index integer not null,
   unique (professional_id, id),
   foreign key (professional_id, patient_id) references patients (professional_id, id) on delete cascade,
   foreign key (professional_id, service_id) references services (professional_id, id) on delete cascade,
@@ -29,6 +30,7 @@ create table appointments (
   service_id uuid,
   location_id uuid,
   series_id uuid,
+  series_index integer,
   service_name text not null,
   location_name text not null,
   start_at timestamptz not null,

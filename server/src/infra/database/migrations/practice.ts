@@ -31,6 +31,14 @@ create table staff (
 );
 create index on staff (professional_id);
 
+create table invitations (
+  id uuid primary key default gen_random_uuid(),
+  professional_id uuid not null references professionals on delete cascade,
+  email text not null,
+  expires_at timestamptz not null,
+  unique (email, professional_id)
+);
+
 -- Every slug that was ever published, as a keyed hash, so that it outlives its account without naming it.
 create table published_slugs (
   hash text primary key,

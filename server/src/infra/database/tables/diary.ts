@@ -19,6 +19,7 @@ export interface DiaryTables {
     priceMinor: number;
     currency: string;
     nextDate: LocalDate | null;
+    nextIndex: number;
   };
   appointments: {
     id: Generated<string>;
@@ -28,6 +29,8 @@ export interface DiaryTables {
     serviceId: string | null;
     locationId: string | null;
     seriesId: string | null;
+    /** Its place in the series' pattern, from 0, wherever it has been moved to. */
+    seriesIndex: number | null;
     serviceName: string;
     locationName: string;
     startAt: Date;

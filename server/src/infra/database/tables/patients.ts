@@ -1,6 +1,7 @@
 import type { ConsentChannel } from '@careslot/core/consent';
 import type { Language } from '@careslot/core/language';
 import type { LocalDate } from '@careslot/core/local-date';
+import type { AuditAction } from '@careslot/core/shapes/audit';
 import type { Generated, Selectable } from 'kysely';
 
 export interface PatientTables {
@@ -20,6 +21,14 @@ export interface PatientTables {
     possibleDuplicate: Generated<boolean>;
     erasureRequestedAt: Date | null;
     createdAt: Date;
+  };
+  audit: {
+    id: Generated<number>;
+    professionalId: string;
+    accountId: string;
+    patientId: string | null;
+    action: AuditAction;
+    at: Date;
   };
   consents: {
     id: Generated<number>;

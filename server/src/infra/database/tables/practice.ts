@@ -27,6 +27,7 @@ export interface PracticeTables {
     createdAt: Date;
   };
   staff: { professionalId: string; accountId: string; createdAt: Date };
+  invitations: { id: Generated<string>; professionalId: string; email: string; expiresAt: Date };
   publishedSlugs: { hash: string; professionalId: string | null };
   photos: { id: Generated<string>; professionalId: string; jpeg: Buffer };
   locations: {

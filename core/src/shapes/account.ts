@@ -1,0 +1,69 @@
+import Joi from 'joi';
+import { boolean, email, id, line, string, token } from './fields';
+import { array, type Infer, nullable, object, oneOf, optional, refine, withDefault } from './shape';
+
+const typedPassword = Joi.string().max(256);
+const newPassword = typedPassword.min(8);
+
+const emailedCode = refine(Joi.string().trim(), (code) => /^\d{6}$/.test(code), {
+  en: 'Enter the six digits from the email',
+  es: 'Escribe los seis dígitos del correo',
+  pt: 'Digite os seis dígitos do e-mail',
+});
+
+export const signUp = object({ email, password: newPassword });
+export const signIn = object({ email, password: typedPassword });
+export const verification = object({
+  email,
+  code: emailedCode,
+  password: optional(typedPassword.description('When given, only a code sent for this password works')),
+});
+export const resetRequest = object({ email });
+export const passwordReset = object({ email, code: emailedCode, password: newPassword });
+
+/** Shows that the account's holder is present: by their password, or by a code just emailed to them. */
+const proofFields = { password: optional(typedPassword), code: optional(emailedCode) };
+export const proof = object(proofFields);
+export type Proof = Infer<typeof proof>;
+
+export const passwordChange = object({ ...proofFields, newPassword });
+export const accountDeletion = object({
+  ...proofFields,
+  cancelUpcoming: withDefault(boolean, false).description('Cancel upcoming visits and tell the patients'),
+});
+
+export const admission = object({
+  token: optional(string),
+  ticket: optional(string.description('Given in place of the token when a second step is needed')),
+});
+export type Admission = Infer<typeof admission>;
+
+export const secondStep = object({ ticket: token, code: line(40) });
+export const twoStepSetUp = object({
+  ticket: string,
+  secret: string,
+  uri: string,
+  qrPath: string,
+  qrSize: Joi.number(),
+});
+export const recoveryCodes = object({ recoveryCodes: array(string) });
+
+export const oauthStart = object({ returnTo: withDefault(oneOf(['web', 'app']), 'web') });
+export const oauthFinishFields = { code: token, state: token };
+
+export const account = object({
+  id,
+  email: string,
+  hasPassword: boolean,
+  twoStep: boolean,
+  practices: array(object({ id, name: string, role: oneOf(['owner', 'staff']) })),
+  invitations: array(object({ id, practiceName: string })),
+});
+export type Account = Infer<typeof account>;
+
+export const staffInvitation = object({ email });
+
+export const staffMember = object({ id, email: string, state: oneOf(['invited', 'active']) });
+export type StaffMember = Infer<typeof staffMember>;
+
+export const staffList = object({ items: array(staffMember), nextCursor: nullable(string) });

@@ -1,0 +1,18 @@
+import { count, id, instant, pageFields, string } from './fields';
+import { type Infer, nullable, object, oneOf, optional } from './shape';
+
+const auditActions = ['viewed', 'changed', 'exported', 'imported', 'merged', 'deleted'] as const;
+export type AuditAction = (typeof auditActions)[number];
+
+export const auditQuery = object({ patientId: optional(id), ...pageFields });
+
+export const auditEntry = object({
+  id: count,
+  action: oneOf(auditActions),
+  accountId: id,
+  accountEmail: nullable(string).description('Null once the account has gone'),
+  patientId: nullable(id).description('Null when it covered many patients'),
+  patientName: nullable(string).description('Null once the patient has gone'),
+  at: instant,
+});
+export type AuditEntry = Infer<typeof auditEntry>;

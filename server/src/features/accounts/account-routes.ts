@@ -1,0 +1,124 @@
+import {
+  account,
+  passwordChange,
+  proof,
+  recoveryCodes,
+  secondStep,
+  twoStepSetUp,
+} from '@careslot/core/shapes/account';
+import { type Route, route } from '../../infra/http/route';
+import { drawQr } from '../../infra/qr';
+import { createPractice } from '../profile';
+import { sendCode } from './codes';
+import { limitEmails } from './limits';
+import { warnHolder } from './notices';
+import { requireProof } from './proof';
+import { endSessions } from './sessions';
+import { setPassword } from './set-password';
+import { requireWelcome } from './sign-up';
+import { describeAccount, getAccount, updateAccount } from './store';
+import { beginSetUp, finishSetUp } from './two-step';
+
+export const accountRoutes: Route[] = [
+  route({
+    method: 'GET',
+    path: '/api/account',
+    summary: 'Read the account, with the practices that it can open',
+    access: 'account',
+    reply: account,
+    handle: ({ caller }, { db, clock }) => describeAccount(db, caller.accountId, clock.now()),
+  }),
+  route({
+    method: 'POST',
+    path: '/api/account/practice',
+    summary: 'Open a practice for an account that came as staff',
+    access: 'account',
+    handle: ({ caller, language }, ctx) =>
+      ctx.db.transaction().execute(async (tx) => {
+        await tx
+          .selectFrom('accounts')
+          .select('id')
+          .where('id', '=', caller.accountId)
+          .forNoKeyUpdate()
+          .execute();
+        const { email, practices } = await describeAccount(tx, caller.accountId, ctx.clock.now());
+        if (practices.some(({ role }) => role === 'owner')) return;
+        requireWelcome(ctx, email);
+        await createPractice(ctx, tx, caller.accountId, language);
+      }),
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/signout',
+    summary: 'End this session',
+    access: 'account',
+    handle: ({ caller }, { db }) => endSessions(db, caller.accountId, { only: caller.sessionId }),
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/signout-everywhere',
+    summary: 'End every session',
+    access: 'account',
+    handle: ({ caller }, { db }) => endSessions(db, caller.accountId),
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/confirmation-code',
+    summary: 'Email the code that an account with no password gives in its place',
+    access: 'account',
+    async handle({ caller: { accountId }, language, request }, ctx) {
+      const { email } = await getAccount(ctx.db, accountId);
+      await limitEmails(ctx, email, request.ip);
+      await sendCode(ctx, { email, purpose: 'confirm', language, accountId });
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the password and end every other session',
+    access: 'account',
+    body: passwordChange,
+    async handle({ caller, body, language, request }, ctx) {
+      const holder = await requireProof(ctx, caller.accountId, body, request.ip);
+      await setPassword(ctx, holder, body.newPassword, language, caller.sessionId);
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/two-step/begin',
+    summary: 'Get a secret for an authenticator app',
+    access: 'account',
+    body: proof,
+    reply: twoStepSetUp,
+    async handle({ caller, body, request }, ctx) {
+      const setUp = beginSetUp(ctx, await requireProof(ctx, caller.accountId, body, request.ip));
+      return { ...setUp, ...drawQr(setUp.uri) };
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/two-step/enable',
+    summary: 'Turn on two-step sign-in and end every other session',
+    access: 'account',
+    body: secondStep,
+    reply: recoveryCodes,
+    async handle({ caller, body, language }, ctx) {
+      const codes = await finishSetUp(ctx, caller.accountId, body.ticket, body.code);
+      await endSessions(ctx.db, caller.accountId, { except: caller.sessionId });
+      await warnHolder(ctx, await getAccount(ctx.db, caller.accountId), 'changed', language);
+      return { recoveryCodes: codes };
+    },
+  }),
+  route({
+    method: 'POST',
+    path: '/auth/two-step/disable',
+    summary: 'Turn off two-step sign-in',
+    access: 'account',
+    body: proof,
+    async handle({ caller, body, language, request }, ctx) {
+      const holder = await requireProof(ctx, caller.accountId, body, request.ip);
+      await updateAccount(ctx.db, holder.id, { totpSecret: null, recoveryCodes: [] });
+      await warnHolder(ctx, holder, 'changed', language);
+    },
+  }),
+];

@@ -1,0 +1,29 @@
+import type { Proof } from '@careslot/core/shapes/account';
+import { problems } from '@careslot/core/shapes/validate';
+import type { Context } from '../../infra/context';
+import type { AccountRow } from '../../infra/database/tables/accounts';
+import { invalid, Refusal } from '../../infra/errors';
+import { redeemCode } from './codes';
+import { limitGuesses } from './limits';
+import { matchesPassword } from './passwords';
+import { getAccount } from './store';
+import { text } from './text';
+
+/** The account, once its holder has given the password or, if it has none, an emailed code. */
+export async function requireProof(
+  ctx: Context,
+  accountId: string,
+  { password, code }: Proof,
+  ip: string,
+): Promise<AccountRow> {
+  const account = await getAccount(ctx.db, accountId);
+  const given = account.passwordHash ? password : code;
+  if (!given) throw invalid({ [account.passwordHash ? 'password' : 'code']: problems.required });
+  await limitGuesses(ctx, account.email, ip, async () => {
+    if (!account.passwordHash) await redeemCode(ctx, 'confirm', { email: account.email, code: given });
+    else if (!(await matchesPassword(account.passwordHash, given))) {
+      throw new Refusal('forbidden', text.wrongProof, { password: text.wrongProof });
+    }
+  });
+  return account;
+}

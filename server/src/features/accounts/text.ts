@@ -1,0 +1,62 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  wrongPassword: {
+    en: 'The email or password is not right',
+    es: 'El correo o la contraseña no son correctos',
+    pt: 'O e-mail ou a senha estão incorretos',
+  },
+  wrongProof: {
+    en: 'That password is not right',
+    es: 'La contraseña no es correcta',
+    pt: 'A senha está incorreta',
+  },
+  wrongCode: {
+    en: 'That code is not right, or it has expired',
+    es: 'El código no es correcto o ya caducó',
+    pt: 'O código está incorreto ou expirou',
+  },
+  closed: {
+    en: 'This server does not take new practices from that address',
+    es: 'Este servidor no admite consultorios nuevos con ese correo',
+    pt: 'Este servidor não aceita novos consultórios com esse e-mail',
+  },
+  providerFailed: {
+    en: 'Google did not confirm a verified email address. Try again.',
+    es: 'Google no confirmó un correo verificado. Inténtalo de nuevo.',
+    pt: 'O Google não confirmou um e-mail verificado. Tente de novo.',
+  },
+} satisfies Text;
+
+export const mailText = {
+  signup: { en: 'Confirm your email address', es: 'Confirma tu correo', pt: 'Confirme seu e-mail' },
+  reset: { en: 'Reset your password', es: 'Restablece tu contraseña', pt: 'Redefina sua senha' },
+  confirm: { en: 'Confirm that it is you', es: 'Confirma que eres tú', pt: 'Confirme que é você' },
+  enterCode: {
+    en: 'Enter this code in Careslot. It works for ten minutes.',
+    es: 'Escribe este código en Careslot. Vale por diez minutos.',
+    pt: 'Digite este código no Careslot. Ele vale por dez minutos.',
+  },
+  ignore: {
+    en: 'If you did not ask for this, ignore it and share the code with nobody.',
+    es: 'Si no lo pediste, ignora este correo y no compartas el código.',
+    pt: 'Se você não pediu, ignore este e-mail e não compartilhe o código.',
+  },
+  known: { en: 'You already have an account', es: 'Ya tienes una cuenta', pt: 'Você já tem uma conta' },
+  knownLead: {
+    en: 'Someone tried to sign up with this address. If it was you, sign in or reset your password.',
+    es: 'Alguien intentó registrarse con este correo. Si fuiste tú, inicia sesión o restablece tu contraseña.',
+    pt: 'Alguém tentou criar uma conta com este e-mail. Se foi você, entre ou redefina sua senha.',
+  },
+  changed: {
+    en: 'How you sign in has changed',
+    es: 'Cambió tu forma de iniciar sesión',
+    pt: 'Sua forma de entrar mudou',
+  },
+  changedLead: {
+    en: 'Your password or two-step sign-in was changed. If it was not you, reset your password now.',
+    es: 'Se cambió tu contraseña o la verificación en dos pasos. Si no fuiste tú, restablece tu contraseña ahora.',
+    pt: 'Sua senha ou a verificação em duas etapas foi alterada. Se não foi você, redefina sua senha agora.',
+  },
+  open: { en: 'Open Careslot', es: 'Abrir Careslot', pt: 'Abrir o Careslot' },
+} satisfies Text;

@@ -1,0 +1,35 @@
+import { auditEntry, auditQuery } from '@careslot/core/shapes/audit';
+import { pageOf } from '@careslot/core/shapes/fields';
+import type { Feature } from '../../infra/context';
+import { route } from '../../infra/http/route';
+import { listAudit, recordAudit } from './store';
+
+export { recordAudit, recordView } from './store';
+
+export const audit: Feature = {
+  routes: [
+    route({
+      method: 'GET',
+      path: '/api/audit',
+      summary: "List who viewed, changed, exported or deleted patients' data, newest first",
+      access: 'owner',
+      query: auditQuery,
+      reply: pageOf(auditEntry),
+      handle: ({ caller, query }, { db }) => listAudit(db, caller.practice, query),
+    }),
+  ],
+  listeners: {
+    patient: (ctx, tx, { caller, after }) => recordAudit(ctx, tx, caller, 'changed', [after.id]),
+    erasingPatient: (ctx, tx, { caller, patient }) => recordAudit(ctx, tx, caller, 'deleted', [patient.id]),
+    async appointments(ctx, tx, { actor: { accountId }, practice, visits }) {
+      if (accountId)
+        await recordAudit(
+          ctx,
+          tx,
+          { accountId, practice },
+          'changed',
+          visits.map(({ after }) => after.patientId),
+        );
+    },
+  },
+};

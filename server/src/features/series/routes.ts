@@ -1,0 +1,75 @@
+import { cancellation } from '@careslot/core/shapes/appointment';
+import { idParams } from '@careslot/core/shapes/fields';
+import { newSeries, type Series, series, seriesMove, seriesPreview } from '@careslot/core/shapes/series';
+import type { Db } from '../../infra/database/database';
+import type { Caller } from '../../infra/http/caller';
+import { type Route, route } from '../../infra/http/route';
+import { appointmentAction, atDesk, getAppointment, listSeries } from '../appointments';
+import { toPreview } from './clashes';
+import { createSeries, planSeries } from './create';
+import { cancelFollowing, moveFollowing, planMove } from './following';
+import { getSeries } from './store';
+
+async function readSeries(db: Db, caller: Caller, id: string): Promise<Series> {
+  const { everyWeeks, nextDate } = await getSeries(db, caller.practice.id, id);
+  return { id, everyWeeks, openEnded: nextDate !== null, appointments: await listSeries(db, caller, id) };
+}
+
+export const routes: Route[] = [
+  route({
+    method: 'POST',
+    path: '/api/series/preview',
+    summary: 'List the dates of a series with their clashes, storing nothing',
+    access: 'team',
+    body: newSeries,
+    reply: seriesPreview,
+    handle: ({ caller, body }, ctx) =>
+      atDesk(ctx, caller, async (desk) => toPreview(desk, (await planSeries(desk, body)).occurrences)),
+  }),
+  route({
+    method: 'POST',
+    path: '/api/series',
+    summary: 'Book a visit every few weeks. If any date overlaps an appointment, nothing is stored.',
+    access: 'team',
+    body: newSeries,
+    reply: series,
+    status: 201,
+    handle: async ({ caller, body }, ctx) =>
+      readSeries(ctx.db, caller, await atDesk(ctx, caller, (desk) => createSeries(desk, body))),
+  }),
+  route({
+    method: 'GET',
+    path: '/api/series/:id',
+    summary: 'Read a series with its appointments',
+    access: 'team',
+    params: idParams,
+    reply: series,
+    handle: ({ caller, params }, { db }) => readSeries(db, caller, params.id),
+  }),
+  route({
+    method: 'POST',
+    path: '/api/appointments/:id/reschedule-following/preview',
+    summary: 'List where this and the following occurrences would move to, with their clashes',
+    access: 'team',
+    params: idParams,
+    body: seriesMove,
+    reply: seriesPreview,
+    handle: ({ caller, params, body }, ctx) =>
+      atDesk(ctx, caller, async (desk) => {
+        const first = await getAppointment(desk.tx, desk.practice.id, params.id);
+        return toPreview(desk, (await planMove(desk, first, body)).occurrences);
+      }),
+  }),
+  appointmentAction({
+    name: 'reschedule-following',
+    summary: 'Move this and the following occurrences. One that is left out stays where it is.',
+    body: seriesMove,
+    act: moveFollowing,
+  }),
+  appointmentAction({
+    name: 'cancel-following',
+    summary: 'Cancel this and the following occurrences, ending the series',
+    body: cancellation,
+    act: cancelFollowing,
+  }),
+];

@@ -1,0 +1,20 @@
+import type { Text } from '@careslot/core/language';
+import { MAX_OCCURRENCES } from '@careslot/core/shapes/series';
+
+export const text = {
+  tooLong: {
+    en: `A series holds at most ${MAX_OCCURRENCES} visits. Choose an earlier end, or none.`,
+    es: `Una serie tiene como máximo ${MAX_OCCURRENCES} citas. Elige un final más cercano o ninguno.`,
+    pt: `Uma série tem no máximo ${MAX_OCCURRENCES} consultas. Escolha um fim mais próximo ou nenhum.`,
+  },
+  allSkipped: {
+    en: 'Keep at least one date',
+    es: 'Conserva al menos una fecha',
+    pt: 'Mantenha pelo menos uma data',
+  },
+  notInSeries: {
+    en: 'This appointment is not part of a series',
+    es: 'Esta cita no forma parte de una serie',
+    pt: 'Esta consulta não faz parte de uma série',
+  },
+} satisfies Text;

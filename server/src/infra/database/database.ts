@@ -1,0 +1,31 @@
+import { CamelCasePlugin, type Dialect, Kysely, type Transaction } from 'kysely';
+import type { ConstructorOptions } from 'pg-boss';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+export type Tx = Transaction<Tables>;
+
+export interface Database {
+  db: Db;
+  /** `onReconnect` means that notifications may have been missed. */
+  listen(channel: string, onMessage: (payload: string) => void, onReconnect: () => void): Promise<void>;
+  /** Runs several statements as one transaction. */
+  runScript(script: string): Promise<void>;
+  /** Runs work while no other node does. */
+  exclusively<T>(work: () => Promise<T>): Promise<T>;
+  jobOptions: ConstructorOptions;
+  close(): Promise<void>;
+}
+
+export const createDb = (dialect: Dialect): Db =>
+  new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] });
+
+const [BYTEA, INT8, DATE, NUMERIC] = [17, 20, 1082, 1700];
+
+/** By type id, so that both drivers give the same values. */
+export const valueParsers: Record<number, (text: string) => unknown> = {
+  [BYTEA]: (text) => Buffer.from(text.slice(2), 'hex'),
+  [INT8]: Number,
+  [NUMERIC]: Number,
+  [DATE]: (text) => text,
+};

@@ -1,0 +1,168 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import Joi from 'joi';
+import { StartError } from './start-error';
+
+export interface GoogleSettings {
+  clientId: string;
+  clientSecret: string;
+  origin?: string;
+}
+
+export interface WhatsAppSettings {
+  token: string;
+  phoneNumberId: string;
+  businessAccountId: string;
+  appSecret: string;
+  verifyToken: string;
+  apiUrl: string;
+  dailyCap: number;
+}
+
+export interface Settings {
+  host: string;
+  port: number;
+  /** With no trailing slash. */
+  publicUrl: string;
+  dataDir: string;
+  databaseUrl?: string;
+  secret: string;
+  trustProxy: string[] | false;
+  bookingsPerHour: number;
+  logLevel: string;
+  /** Email addresses and `@domains`. Anyone may open a practice when it is not set. */
+  signUpAllowed?: string[];
+  metricsToken?: string;
+  fcm?: { credentialsFile: string; origin?: string };
+  whatsApp?: WhatsAppSettings;
+  smtpUrl?: string;
+  mailFrom: string;
+  google?: GoogleSettings;
+}
+
+const origin = Joi.string()
+  .uri({ scheme: ['http', 'https'] })
+  .custom((value: string, helpers) => {
+    const url = new URL(value);
+    return url.href === `${url.origin}/`
+      ? url.origin
+      : helpers.message({ custom: '{#label} must have no path' });
+  });
+
+const commaList = (item: Joi.Schema): Joi.Schema =>
+  Joi.string().custom((value: string, helpers) => {
+    const items = value.split(',').map((text) => text.trim());
+    const wrong = items.find((text) => item.validate(text).error);
+    return wrong === undefined
+      ? items
+      : helpers.message({ custom: '{#label} cannot use "{#wrong}"' }, { wrong });
+  });
+
+const variables = Joi.object({
+  HOST: Joi.string().hostname().default('127.0.0.1'),
+  PORT: Joi.number().port().default(3000),
+  PUBLIC_URL: origin,
+  DATA_DIR: Joi.string().default('data'),
+  DATABASE_URL: Joi.string()
+    .pattern(/^postgres(ql)?:\/\//)
+    .message('DATABASE_URL must start with postgres://'),
+  SECRET: Joi.string().min(32),
+  TRUST_PROXY: commaList(Joi.alternatives(Joi.string().ip(), Joi.valid('loopback', 'uniquelocal'))),
+  BOOKINGS_PER_HOUR: Joi.number().integer().min(1).default(10),
+  LOG_LEVEL: Joi.valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
+  SMTP_URL: Joi.string()
+    .pattern(/^smtps?:\/\//)
+    .message('SMTP_URL must start with smtp:// or smtps://'),
+  MAIL_FROM: Joi.string().pattern(/@/).message('MAIL_FROM must hold an email address'),
+  SIGNUP_ALLOWED: commaList(Joi.string().pattern(/@|^nobody$/)),
+  METRICS_TOKEN: Joi.string().min(16),
+  FCM_CREDENTIALS_FILE: Joi.string(),
+  FCM_ORIGIN: origin,
+  WHATSAPP_TOKEN: Joi.string(),
+  WHATSAPP_PHONE_NUMBER_ID: Joi.string(),
+  WHATSAPP_BUSINESS_ACCOUNT_ID: Joi.string(),
+  WHATSAPP_APP_SECRET: Joi.string(),
+  WHATSAPP_VERIFY_TOKEN: Joi.string(),
+  WHATSAPP_API_URL: Joi.string().uri().default('https://graph.facebook.com/v26.0'),
+  WHATSAPP_DAILY_CAP: Joi.number().integer().min(1).default(200),
+  GOOGLE_CLIENT_ID: Joi.string(),
+  GOOGLE_CLIENT_SECRET: Joi.string(),
+  GOOGLE_ORIGIN: origin,
+})
+  .with('DATABASE_URL', 'SECRET')
+  .with('SMTP_URL', 'MAIL_FROM')
+  .and('GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET')
+  .and(
+    'WHATSAPP_TOKEN',
+    'WHATSAPP_PHONE_NUMBER_ID',
+    'WHATSAPP_BUSINESS_ACCOUNT_ID',
+    'WHATSAPP_APP_SECRET',
+    'WHATSAPP_VERIFY_TOKEN',
+  )
+  .messages({
+    'object.with': '{#main} needs {#peer} to be set as well',
+    'object.and': '{#present} needs {#missing} to be set as well',
+  })
+  .prefs({ stripUnknown: true, errors: { wrap: { label: false, array: false } } });
+
+/** The embedded database's secret is made once and kept beside it. */
+function storedSecret(dataDir: string): string {
+  const path = join(dataDir, 'secret');
+  if (!existsSync(path)) {
+    // Linked into place, so that a crash or a second process never leaves half of one.
+    const draft = `${path}.${process.pid}`;
+    writeFileSync(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
+    try {
+      linkSync(draft, path);
+    } finally {
+      rmSync(draft);
+    }
+  }
+  return readFileSync(path, 'utf8').trim();
+}
+
+function prepareDataDir(path: string, secret: string | undefined): Pick<Settings, 'dataDir' | 'secret'> {
+  const dataDir = resolve(path);
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return { dataDir, secret: secret ?? storedSecret(dataDir) };
+  } catch (error) {
+    throw new StartError(`DATA_DIR cannot be used: ${(error as Error).message}`);
+  }
+}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { error, value: env } = variables.validate(given);
+  if (error) throw new StartError(error.message);
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    publicUrl: env.PUBLIC_URL ?? `http://localhost:${env.PORT}`,
+    ...prepareDataDir(env.DATA_DIR, env.SECRET),
+    databaseUrl: env.DATABASE_URL,
+    trustProxy: env.TRUST_PROXY ?? false,
+    bookingsPerHour: env.BOOKINGS_PER_HOUR,
+    logLevel: env.LOG_LEVEL,
+    signUpAllowed: env.SIGNUP_ALLOWED?.map((entry: string) => entry.toLowerCase()),
+    metricsToken: env.METRICS_TOKEN,
+    fcm: env.FCM_CREDENTIALS_FILE && { credentialsFile: env.FCM_CREDENTIALS_FILE, origin: env.FCM_ORIGIN },
+    whatsApp: env.WHATSAPP_TOKEN && {
+      token: env.WHATSAPP_TOKEN,
+      phoneNumberId: env.WHATSAPP_PHONE_NUMBER_ID,
+      businessAccountId: env.WHATSAPP_BUSINESS_ACCOUNT_ID,
+      appSecret: env.WHATSAPP_APP_SECRET,
+      verifyToken: env.WHATSAPP_VERIFY_TOKEN,
+      apiUrl: env.WHATSAPP_API_URL,
+      dailyCap: env.WHATSAPP_DAILY_CAP,
+    },
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? 'Careslot <careslot@localhost>',
+    google: env.GOOGLE_CLIENT_ID && {
+      clientId: env.GOOGLE_CLIENT_ID,
+      clientSecret: env.GOOGLE_CLIENT_SECRET,
+      origin: env.GOOGLE_ORIGIN,
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { FastifyInstance } from 'fastify';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { chooseAdapters } from '../adapters';
+import { buildApp } from '../app';
+import type { Context } from '../infra/context';
+import type { Database } from '../infra/database/database';
+import { createJobs } from '../infra/jobs';
+import { createLog } from '../infra/log';
+import { readSettings } from '../infra/settings';
+import { type Client, createClient } from './client';
+import { createTestClock, TEST_NOW, type TestClock } from './clock';
+import { openTestDatabase } from './database';
+import { freePort } from './free-port';
+
+export interface LoggedMail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface TestServer {
+  url: string;
+  ctx: Context;
+  clock: TestClock;
+  /** A client that is not signed in. */
+  api: Client;
+  /** Every line that the server logged. */
+  logged: string[];
+  /** What mail.log holds for an address. */
+  mailTo(address: string): LoggedMail[];
+  close(): Promise<void>;
+}
+
+export interface ServerOptions {
+  /** Settings, as environment variables. */
+  env?: Record<string, string> | (() => Record<string, string>);
+  /** For another node on a database that stays open. */
+  shared?: { database: Database; clock: TestClock };
+}
+
+export const readMailLog = (dataDir: string, address: string): LoggedMail[] =>
+  readFileSync(join(dataDir, 'mail.log'), { encoding: 'utf8', flag: 'a+' })
+    .split('\n')
+    .slice(0, -1)
+    .map((line): LoggedMail => JSON.parse(line))
+    .filter(({ to }) => to === address);
+
+/** Every reply in every test must be exactly what its route promises. */
+function checkReplies(server: FastifyInstance): void {
+  server.addHook('preSerialization', async (request, reply, payload) => {
+    const shape = reply.statusCode < 300 ? request.routeOptions.config.definition?.reply : undefined;
+    const error = shape?.validate(payload, { convert: false }).error;
+    if (error) throw error;
+    return payload;
+  });
+  server.addHook('onError', async (request, _reply, error) => {
+    if (!('status' in error || 'statusCode' in error)) console.error(request.routeOptions.url, error);
+  });
+}
+
+/** The real server on loopback, with a database and a clock of its own. */
+export async function startTestServer({ env, shared }: ServerOptions = {}): Promise<TestServer> {
+  const dataDir = mkdtempSync(join(tmpdir(), 'careslot-test-'));
+  const settings = readSettings({
+    PORT: String(await freePort()),
+    DATA_DIR: dataDir,
+    SECRET: 'a-secret-that-only-tests-ever-use',
+    BOOKINGS_PER_HOUR: '10000',
+    ...(typeof env === 'function' ? env() : env),
+  });
+  const logged: string[] = [];
+  const log = createLog('debug', { write: (line) => void logged.push(line) });
+  const { database, clock } = shared ?? { database: await openTestDatabase(), clock: createTestClock() };
+  const jobs = createJobs(database, log);
+  const adapters = await chooseAdapters({ settings, db: database.db, clock, print: () => {} });
+  const { server, ctx } = await buildApp({ settings, database, jobs, log, clock, ...adapters });
+  checkReplies(server);
+  await jobs.start();
+  await server.listen({ host: settings.host, port: settings.port });
+
+  const url = `http://localhost:${settings.port}`;
+  return {
+    url,
+    ctx,
+    clock,
+    logged,
+    api: createClient(url),
+    mailTo: (address) => readMailLog(dataDir, address),
+    async close() {
+      const closing = server.close();
+      server.server.closeAllConnections();
+      await closing;
+      await jobs.stop();
+      if (!shared) await database.close();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+/** One server for a file's tests. Each test begins at TEST_NOW. */
+export function useTestServer(options?: ServerOptions): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => void Object.assign(server, await startTestServer(options)));
+  beforeEach(() => server.clock.set(TEST_NOW));
+  afterAll(() => server.close());
+  return server;
+}

@@ -1,0 +1,35 @@
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+const project = (
+  name: string,
+  test: TestProjectInlineConfiguration['test'],
+): TestProjectInlineConfiguration => ({
+  oxc: { jsx: { runtime: 'automatic', importSource: 'preact' } },
+  test: {
+    name,
+    globalSetup: 'server/src/testing/global-setup.ts',
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 20_000, interval: 25 } },
+    ...test,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('server', {
+        include: ['{core,server}/src/**/*.test.ts'],
+        exclude: ['**/*.postgres.test.ts'],
+        isolate: false,
+      }),
+      project('postgres', {
+        include: ['server/src/**/*.test.ts'],
+        exclude: ['**/*.embedded.test.ts'],
+        setupFiles: 'server/src/testing/use-postgres.ts',
+        isolate: false,
+      }),
+      project('e2e', { include: ['e2e/**/*.test.ts'], isolate: false }),
+    ],
+  },
+});
