@@ -42,3 +42,6 @@ export function formatDuration(minutes: number): string {
 
 /** Spanish and Portuguese write days and months in lower case, except at the start of a line. */
 export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "Mexico City" for America/Mexico_City. */
+export const zoneCity = (timezone: string): string => timezone.replace(/.*\//, '').replace(/_/g, ' ');

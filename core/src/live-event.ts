@@ -5,4 +5,5 @@ import type { ChangeType } from './shapes/appointment';
 export type LiveEvent =
   | { type: 'appointment'; appointmentId: string; change: ChangeType }
   | { type: 'alert'; appointmentId: string; alertId: string; alertType: AlertType; read: boolean }
+  | { type: 'push'; appointmentId: string; pushId: string; title: string; body: string }
   | { type: 'changed'; appointmentId?: undefined };

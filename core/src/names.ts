@@ -13,3 +13,13 @@ export function initialAndSurname(name: string): string {
   const [first = '', ...rest] = name.normalize().trim().split(/\s+/);
   return rest.length > 0 ? `${[...first][0]}. ${rest[rest.length - 1]}` : first;
 }
+
+/** Up to two letters for a portrait, passing over titles such as "Dr.". */
+export function initials(name: string): string {
+  const words = name
+    .normalize()
+    .split(/\s+/)
+    .filter((word) => /^\p{L}/u.test(word) && !word.endsWith('.'));
+  const chosen = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  return chosen.map((word = '') => [...word][0]?.toUpperCase()).join('');
+}

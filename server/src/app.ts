@@ -5,16 +5,24 @@ import { appointments } from './features/appointments';
 import { audit } from './features/audit';
 import { availability } from './features/availability';
 import { booking } from './features/booking';
+import { busyTimes, calendar } from './features/calendar';
+import { duplicates } from './features/duplicates';
 import { erasure } from './features/erasure';
+import { dataExport } from './features/export';
+import { patientImport } from './features/import';
 import { locations } from './features/locations';
+import { messages } from './features/messages';
 import { patients } from './features/patients';
 import { profile } from './features/profile';
+import { recall } from './features/recall';
 import { series } from './features/series';
 import { services } from './features/services';
 import { slots } from './features/slots';
 import { staff } from './features/staff';
 import { stats } from './features/stats';
 import { stream } from './features/stream';
+import { waitlist } from './features/waitlist';
+import { whatsApp } from './features/whatsapp';
 import type { Context, Deps, Feature } from './infra/context';
 import { openEventHub } from './infra/events';
 import { createServer } from './infra/http/create-server';
@@ -23,6 +31,7 @@ import { type Route, route } from './infra/http/route';
 import { createKeys } from './infra/keys';
 import { oauthCallback } from './infra/oauth';
 import { forgetExpiredAllowances } from './infra/throttle';
+import { pages, refusalPage } from './pages';
 
 /** Listeners run in this order. */
 const features: Feature[] = [
@@ -42,6 +51,15 @@ const features: Feature[] = [
   staff,
   audit,
   erasure,
+  messages,
+  whatsApp,
+  calendar,
+  waitlist,
+  recall,
+  duplicates,
+  patientImport,
+  dataExport,
+  pages,
 ];
 
 let apiDocument: string | undefined;
@@ -71,11 +89,12 @@ export async function buildApp(deps: Deps): Promise<App> {
     db: deps.database.db,
     keys: createKeys(deps.settings.secret),
     events: await openEventHub(deps.database),
+    busyTimes,
     async announce(tx, topic, change) {
       for (const { listeners } of features) await listeners?.[topic]?.(ctx, tx, change);
     },
   };
-  const server = await createServer(ctx, routes);
+  const server = await createServer(ctx, routes, refusalPage);
   server.addHook('preClose', async () => ctx.events.interruptAll());
 
   for (const feature of features) feature.start?.(ctx);

@@ -8,6 +8,7 @@ const alertTypes = [
   'not_coming',
   'clash',
   'series_clash',
+  'calendar_edit',
   'erasure_request',
 ] as const;
 export type AlertType = (typeof alertTypes)[number];

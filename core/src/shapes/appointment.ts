@@ -13,6 +13,7 @@ import {
   string,
   text,
 } from './fields';
+import { loggedMessage } from './messages';
 import { bufferMin, currency, durationMin, priceMinor } from './service';
 import { array, type Infer, nullable, object, oneOf, optional, partial, withDefault } from './shape';
 
@@ -138,6 +139,10 @@ export const appointmentDetail = object({
   meetingUrl: nullable(string),
   extraPhone: nullable(string).description("Typed at booking, and not yet in the patient's record"),
   extraEmail: nullable(string),
+  calendarEventId: nullable(string),
+  syncState: oneOf(['ok', 'pending', 'failed']),
+  reminders: array(loggedMessage),
+  notices: array(loggedMessage).description('What the patient was told about the booking and its changes'),
   history: array(
     object({
       action: oneOf(changeTypes),

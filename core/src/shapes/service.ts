@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { currencies } from '../money';
 import { boolean, count, id, integer, line, string } from './fields';
-import { array, type Infer, object, partial, refine, withDefault } from './shape';
+import { array, type Infer, nullable, object, partial, refine, withDefault } from './shape';
 
 export const MAX_DURATION_MIN = 480;
 export const MAX_BUFFER_MIN = 240;
@@ -26,6 +26,7 @@ export const serviceFields = {
   active: withDefault(boolean, true),
   staffOnly: withDefault(boolean, false),
   tidyOnly: withDefault(boolean, false),
+  recallMonths: withDefault(nullable(integer(1, 60)), null),
 };
 
 export const newService = object(serviceFields);
@@ -47,6 +48,7 @@ export const service = object({
   active: boolean,
   staffOnly: boolean.description('Left off the public page'),
   tidyOnly: boolean.description('The page offers only starts that leave no dead gap'),
+  recallMonths: nullable(count).description('After how long a patient is invited back'),
   inUse: boolean.description('It has future appointments, so it can only be deactivated'),
 });
 export type Service = Infer<typeof service>;

@@ -2,7 +2,10 @@ import type { Adapters } from '../infra/context';
 import type { Db } from '../infra/database/database';
 import type { Settings } from '../infra/settings';
 import type { Clock } from '../ports/clock';
+import { createFcmPushSender } from './fcm-push-sender';
 import { createLocalMailer } from './local-mailer';
+import { createStreamPushSender } from './stream-push-sender';
+import { createCloudApi } from './whatsapp/cloud-api';
 
 interface Surroundings {
   settings: Settings;
@@ -12,10 +15,17 @@ interface Surroundings {
   print(line: string): void;
 }
 
-/** The real client of each provider that is configured. One that isn't is never loaded. */
+/** The real client of each provider that is configured. The heavy ones are loaded only then. */
 export async function chooseAdapters({ settings, db, clock, print }: Surroundings): Promise<Adapters> {
+  const { smtpUrl, fcm, whatsApp, google, providerTimeoutMs: timeoutMs } = settings;
   return {
-    mailer: createLocalMailer(db, clock, settings.dataDir, print),
-    identity: settings.google && (await import('./google/identity')).createGoogleIdentity(settings.google),
+    mailer: smtpUrl
+      ? (await import('./smtp-mailer')).createSmtpMailer(smtpUrl, settings.mailFrom, timeoutMs)
+      : createLocalMailer(db, clock, settings.dataDir, print),
+    streamPush: createStreamPushSender(db, clock),
+    devicePush: fcm && (await createFcmPushSender(fcm, timeoutMs)),
+    whatsApp: whatsApp && createCloudApi(whatsApp, timeoutMs),
+    identity: google && (await import('./google/identity')).createGoogleIdentity(google),
+    calendar: google && (await import('./google/calendar')).createGoogleCalendar(google, timeoutMs),
   };
 }

@@ -1,7 +1,10 @@
 import type { Logger } from 'pino';
+import type { Calendar } from '../ports/calendar';
 import type { Clock } from '../ports/clock';
 import type { Identity } from '../ports/identity';
 import type { Mailer } from '../ports/mailer';
+import type { PushSender } from '../ports/push-sender';
+import type { WhatsApp } from '../ports/whatsapp';
 import type { Database, Db, Tx } from './database/database';
 import type { EventHub } from './events';
 import type { Route } from './http/route';
@@ -11,7 +14,11 @@ import type { Settings } from './settings';
 
 export interface Adapters {
   mailer: Mailer;
+  streamPush: PushSender;
+  devicePush?: PushSender;
+  whatsApp?: WhatsApp;
   identity?: Identity;
+  calendar?: Calendar;
 }
 
 /** What the server is built from. */
@@ -46,7 +53,7 @@ export interface Context extends Deps {
   db: Db;
   keys: Keys;
   events: EventHub;
-  busyTimes?: BusyTimes;
+  busyTimes: BusyTimes;
   announce<Topic extends keyof Topics>(tx: Tx, topic: Topic, change: Topics[Topic]): Promise<void>;
 }
 

@@ -1,6 +1,7 @@
-import { count, type Page } from '@careslot/core/shapes/fields';
-import type { Shape } from '@careslot/core/shapes/shape';
+import { count, id, instant, type Page } from '@careslot/core/shapes/fields';
+import { object, type Shape } from '@careslot/core/shapes/shape';
 import { check, problems } from '@careslot/core/shapes/validate';
+import { type RawBuilder, sql } from 'kysely';
 import { invalid } from './errors';
 
 /** Where the previous page ended. */
@@ -31,3 +32,11 @@ export function toPage<Row, Item>(
 
 /** The cursor of a list that is ordered by a number. */
 export const readPosition = (cursor: string | undefined): number | undefined => readCursor(cursor, count);
+
+const timePosition = object({ startAt: instant, id });
+
+/** The cursor of a list that is ordered by start and id, as a row to compare with. */
+export function readTimePosition(cursor: string | undefined): RawBuilder<unknown> | undefined {
+  const after = readCursor(cursor, timePosition);
+  return after && sql`(${new Date(after.startAt)}::timestamptz, ${after.id}::uuid)`;
+}

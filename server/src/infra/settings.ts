@@ -31,6 +31,7 @@ export interface Settings {
   trustProxy: string[] | false;
   bookingsPerHour: number;
   logLevel: string;
+  providerTimeoutMs: number;
   /** Email addresses and `@domains`. Anyone may open a practice when it is not set. */
   signUpAllowed?: string[];
   metricsToken?: string;
@@ -75,6 +76,7 @@ const variables = Joi.object({
     .pattern(/^smtps?:\/\//)
     .message('SMTP_URL must start with smtp:// or smtps://'),
   MAIL_FROM: Joi.string().pattern(/@/).message('MAIL_FROM must hold an email address'),
+  PROVIDER_TIMEOUT_MS: Joi.number().integer().min(100).max(30_000).default(10_000),
   SIGNUP_ALLOWED: commaList(Joi.string().pattern(/@|^nobody$/)),
   METRICS_TOKEN: Joi.string().min(16),
   FCM_CREDENTIALS_FILE: Joi.string(),
@@ -145,6 +147,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     trustProxy: env.TRUST_PROXY ?? false,
     bookingsPerHour: env.BOOKINGS_PER_HOUR,
     logLevel: env.LOG_LEVEL,
+    providerTimeoutMs: env.PROVIDER_TIMEOUT_MS,
     signUpAllowed: env.SIGNUP_ALLOWED?.map((entry: string) => entry.toLowerCase()),
     metricsToken: env.METRICS_TOKEN,
     fcm: env.FCM_CREDENTIALS_FILE && { credentialsFile: env.FCM_CREDENTIALS_FILE, origin: env.FCM_ORIGIN },

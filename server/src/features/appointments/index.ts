@@ -6,6 +6,7 @@ export { type Booking, bookAppointments, type ManualTerms, manualTerms } from '.
 export { cancelAppointments } from './cancel';
 export { type AppointmentChange, atDesk, type Desk, thePatient, theSystem } from './change';
 export { chooseLocation } from './choices';
+export { meetingUrlOf } from './detail';
 export { holdTime } from './hold';
 export { listCovered, listSeries } from './list';
 export { setAttendance } from './mark';

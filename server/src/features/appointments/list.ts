@@ -1,16 +1,13 @@
 import { DAY_MS } from '@careslot/core/local-date';
 import type { Appointment, AppointmentQuery } from '@careslot/core/shapes/appointment';
-import { id, instant, type Page } from '@careslot/core/shapes/fields';
-import { object } from '@careslot/core/shapes/shape';
+import type { Page } from '@careslot/core/shapes/fields';
 import { sql } from 'kysely';
 import type { Context } from '../../infra/context';
 import type { Db } from '../../infra/database/database';
 import type { Caller } from '../../infra/http/caller';
-import { readCursor, toPage } from '../../infra/pagination';
+import { readTimePosition, toPage } from '../../infra/pagination';
 import { endOfDay, startOfDay } from '../../infra/zones';
 import { selectListed, viewAppointment } from './view';
-
-const position = object({ startAt: instant, id });
 
 export async function listAppointments(
   { db, clock }: Context,
@@ -35,12 +32,10 @@ export async function listAppointments(
     const now = clock.now();
     query = query.where(sql<boolean>`a.status = 'confirmed' and a.start_at < ${now} and a.end_at <= ${now}`);
   }
-  const after = readCursor(filter.cursor, position);
+  const after = readTimePosition(filter.cursor);
   if (after) {
     const beyond = sql.raw(order === 'asc' ? '>' : '<');
-    query = query.where(
-      sql<boolean>`(a.start_at, a.id) ${beyond} (${new Date(after.startAt)}::timestamptz, ${after.id}::uuid)`,
-    );
+    query = query.where(sql<boolean>`(a.start_at, a.id) ${beyond} ${after}`);
   }
   return toPage(
     await query.execute(),

@@ -1,19 +1,16 @@
 import type { LocalDate } from '@careslot/core/local-date';
 import type { NewTimeOff, TimeOff } from '@careslot/core/shapes/availability';
-import { id, instant, type Page } from '@careslot/core/shapes/fields';
-import { object } from '@careslot/core/shapes/shape';
+import type { Page } from '@careslot/core/shapes/fields';
 import { problems } from '@careslot/core/shapes/validate';
 import { type Selectable, sql } from 'kysely';
 import type { Db } from '../../infra/database/database';
 import type { Tables } from '../../infra/database/tables';
 import { found, invalid } from '../../infra/errors';
 import type { Caller } from '../../infra/http/caller';
-import { readCursor, toPage } from '../../infra/pagination';
+import { readTimePosition, toPage } from '../../infra/pagination';
 import { endOfDay, formatInstant, parseInstant, startOfDay } from '../../infra/zones';
 
 type TimeOffRow = Selectable<Tables['timeOff']>;
-
-const position = object({ startAt: instant, id });
 
 export const viewTimeOff = ({ role, practice }: Caller, row: TimeOffRow): TimeOff => ({
   id: row.id,
@@ -36,13 +33,10 @@ export async function listTimeOff(
   caller: Caller,
   { from, cursor, limit }: { from?: LocalDate; cursor?: string; limit: number },
 ): Promise<Page<TimeOff>> {
-  const after = readCursor(cursor, position);
+  const after = readTimePosition(cursor);
   let query = selectTimeOff(db, caller.practice.id).limit(limit + 1);
   if (from) query = query.where('endAt', '>', startOfDay(from, caller.practice.timezone));
-  if (after)
-    query = query.where(
-      sql<boolean>`(start_at, id) > (${new Date(after.startAt)}::timestamptz, ${after.id}::uuid)`,
-    );
+  if (after) query = query.where(sql<boolean>`(start_at, id) > ${after}`);
   return toPage(
     await query.execute(),
     limit,

@@ -14,6 +14,8 @@ export interface BookingSource {
   ip: string;
   /** The same key with the same booking gets the first receipt again. */
   idempotencyKey?: string;
+  /** Who it is, when a signed link has already shown that. */
+  patientId?: string;
   origin?: AppointmentRow['origin'];
   /** Runs in the booking's transaction once the visit is stored. Throwing undoes the booking. */
   onBooked?(desk: Desk, appointment: AppointmentRow): Promise<void>;
@@ -54,7 +56,7 @@ async function attempt(desk: Desk, { id, request, source, calendarChecked }: Att
     practice: { id: practice.id },
   });
   requireOnPage(place);
-  const person = await recognisePatient(tx, practice, request.patient);
+  const person = await recognisePatient(tx, practice, request.patient, source.patientId);
   if (person.blocked || !isOnOffer(place, startAt, ctx.clock.now())) throw slotTaken(practice);
 
   const service = found(place.service);
@@ -69,7 +71,7 @@ async function attempt(desk: Desk, { id, request, source, calendarChecked }: Att
     currency: service.currency,
     source: 'page' as const,
   };
-  if (place.calendarConnected && !calendarChecked) {
+  if (ctx.calendar && place.calendarConnected && !calendarChecked) {
     await holdTime(desk, visit);
     return { professionalId: practice.id, startAt, endAt: visit.occupiedUntil };
   }
@@ -124,7 +126,7 @@ export async function bookFromPage(
   const hold = await run(false);
   if (hold) {
     try {
-      await ctx.busyTimes?.checkLive(ctx, hold.professionalId, hold);
+      await ctx.busyTimes.checkLive(ctx, hold.professionalId, hold);
       await run(true);
     } catch (error) {
       await deleteHold(ctx.db, id);

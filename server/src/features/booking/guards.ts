@@ -9,7 +9,7 @@ const BOOKINGS_PER_CONTACT_A_DAY = 6;
 const CHANGES_PER_VISIT_A_DAY = 20;
 
 /** The one answer for a time that has gone, that was never on offer, or that a blocked patient asked for. */
-export const slotTaken = (practice: Professional): Refusal =>
+export const slotTaken = (practice: Pick<Professional, 'publicPhone'>): Refusal =>
   new Refusal('slot_taken', notAvailable(practice.publicPhone));
 
 export function refuseRobots({ website }: { website?: string }): void {

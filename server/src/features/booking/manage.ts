@@ -101,7 +101,8 @@ export async function moveAsPatient(
   source: MoveSource = {},
 ): Promise<void> {
   const { occupiedUntil } = timesOf(startAt, lengthsOf(appointment));
-  await ctx.busyTimes?.checkLive(ctx, appointment.professionalId, { startAt, endAt: occupiedUntil });
+  if (ctx.calendar)
+    await ctx.busyTimes.checkLive(ctx, appointment.professionalId, { startAt, endAt: occupiedUntil });
 
   await asPatient(ctx, appointment, async (desk, current) => {
     const { tx, practice } = desk;

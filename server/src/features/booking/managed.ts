@@ -4,8 +4,9 @@ import type { Context } from '../../infra/context';
 import type { AppointmentRow } from '../../infra/database/tables/diary';
 import type { Professional } from '../../infra/database/tables/practice';
 import { found } from '../../infra/errors';
-import { managedAppointmentId } from '../../infra/links';
+import { linkedId } from '../../infra/links';
 import { formatInstant } from '../../infra/zones';
+import { meetingUrlOf } from '../appointments';
 import { introduce } from './public-profile';
 
 const LINK_LIFE_MS = 30 * DAY_MS;
@@ -22,7 +23,7 @@ export const changeDeadline = (appointment: AppointmentRow, practice: Profession
 
 export async function openManaged(ctx: Context, manageToken: string): Promise<Managed> {
   const now = ctx.clock.now();
-  const { recordName, recordLanguage, address, isOnline, locationMeetingUrl, ...appointment } = found(
+  const { recordName, recordLanguage, address, isOnline, meetingUrl, ...appointment } = found(
     await ctx.db
       .selectFrom('appointments as a')
       .innerJoin('patients as p', 'p.id', 'a.patientId')
@@ -33,9 +34,9 @@ export async function openManaged(ctx: Context, manageToken: string): Promise<Ma
         'p.language as recordLanguage',
         'l.address',
         'l.isOnline',
-        'l.meetingUrl as locationMeetingUrl',
+        meetingUrlOf.as('meetingUrl'),
       ])
-      .where('a.id', '=', found(managedAppointmentId(ctx, manageToken)))
+      .where('a.id', '=', found(linkedId(ctx, 'manage', manageToken)))
       .where('a.endAt', '>', new Date(now.getTime() - LINK_LIFE_MS))
       .executeTakeFirst(),
   );
@@ -65,7 +66,7 @@ export async function openManaged(ctx: Context, manageToken: string): Promise<Ma
     locationName: appointment.locationName,
     address: isOnline ? null : address,
     isOnline: isOnline ?? false,
-    meetingUrl: isConfirmed && isOnline ? locationMeetingUrl : null,
+    meetingUrl: isConfirmed ? meetingUrl : null,
     professional: { ...introduce(ctx, practice), slug: practice.published ? practice.slug : null },
     changeDeadline: formatInstant(deadline, practice.timezone),
     canChange: isConfirmed && now <= deadline,

@@ -40,7 +40,11 @@ export async function findPublicProfile(
     .selectFrom('professionals as p')
     .selectAll('p')
     .select([services.as('services'), locations.as('locations')])
-    .where((eb) => eb.and('id' in which ? { id: which.id } : { slug: which.slug, published: true }))
+    .where((eb) =>
+      eb.and(
+        'id' in which ? { id: which.id, deletionRequestedAt: null } : { slug: which.slug, published: true },
+      ),
+    )
     .executeTakeFirst();
   if (!row) return null;
   return {

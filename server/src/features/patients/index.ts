@@ -1,10 +1,12 @@
 import type { Feature } from '../../infra/context';
 import { routes } from './routes';
 
-export { logConsents } from './consents';
+export { deleteImported, type ImportedPatient, insertImported } from './bulk';
+export { setConsentAt } from './consents';
+export { createLikenessIndex, indexLookalikes, isSamePerson, mayBeSamePerson } from './likeness';
 export { admitPatient, type Recognition, recognisePatient } from './recognise';
 export { erasePatient, updatePatient } from './save';
-export { getPatient, patchPatient } from './store';
+export { deletePatient, getPatient, patchPatient } from './store';
 export { viewPatient } from './view';
 
 export const patients: Feature = { routes };

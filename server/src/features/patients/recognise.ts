@@ -3,7 +3,7 @@ import type { Language } from '@careslot/core/language';
 import type { TypedPatient } from '@careslot/core/shapes/patient';
 import type { Context } from '../../infra/context';
 import type { Tx } from '../../infra/database/database';
-import type { AppointmentRow } from '../../infra/database/tables/diary';
+import type { ExtraDetails } from '../../infra/database/tables/diary';
 import type { PatientRow } from '../../infra/database/tables/patients';
 import type { Professional } from '../../infra/database/tables/practice';
 import { readPhone } from '../../infra/regions';
@@ -25,6 +25,7 @@ export async function recognisePatient(
   tx: Tx,
   practice: Professional,
   input: TypedPatient,
+  knownId?: string,
 ): Promise<Recognition> {
   const phone = readPhone(input.phone ?? null, practice, 'patient.phone');
   const email = input.email ?? null;
@@ -35,8 +36,10 @@ export async function recognisePatient(
     consentWhatsApp: input.consentWhatsApp && phone !== null,
     consentEmail: input.consentEmail && email !== null,
   };
-  const lookalikes = await findLookalikes(tx, practice.id, typed);
-  const known = lookalikes.find((patient) => isSamePerson(patient, typed));
+  const lookalikes = await findLookalikes(tx, practice.id, [typed]);
+  const known = lookalikes.find((patient) =>
+    knownId ? patient.id === knownId : isSamePerson(patient, typed),
+  );
   return {
     typed,
     known,
@@ -46,11 +49,6 @@ export async function recognisePatient(
       lookalikes.some((patient) => patient.blocked && sharesFirstNameAndContact(patient, typed)),
   };
 }
-
-type ExtraDetails = Pick<
-  AppointmentRow,
-  'extraPhone' | 'extraEmail' | 'extraConsentWhatsApp' | 'extraConsentEmail'
->;
 
 /** A booking can only grant consent, and the record takes it only for an address that the record holds. */
 async function grantConsents(tx: Tx, known: PatientRow, typed: Recognition['typed']): Promise<PatientRow> {

@@ -62,7 +62,7 @@ export async function addPatient(
   input: NewPatient,
 ): Promise<PatientRow> {
   const fields = asStored(caller, input);
-  const lookalikes = await findLookalikes(tx, caller.practice.id, fields);
+  const lookalikes = await findLookalikes(tx, caller.practice.id, [fields]);
   const patient = await insertPatient(tx, {
     ...fields,
     professionalId: caller.practice.id,

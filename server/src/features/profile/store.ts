@@ -1,8 +1,7 @@
 import type { Language } from '@careslot/core/language';
-import { type RawBuilder, sql, type Updateable } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infra/context';
 import type { Db, Tx } from '../../infra/database/database';
-import type { Tables } from '../../infra/database/tables';
 import type { Professional } from '../../infra/database/tables/practice';
 
 declare module '../../infra/context' {
@@ -29,11 +28,11 @@ export async function createPractice(
 export const updatePractice = (
   db: Db,
   id: string,
-  changes: Updateable<Tables['professionals']>,
+  { reminderRules, ...changes }: Partial<Professional>,
 ): Promise<Professional> =>
   db
     .updateTable('professionals')
-    .set({ ...changes, id })
+    .set({ ...changes, id, reminderRules: reminderRules && JSON.stringify(reminderRules) })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -25,7 +25,12 @@ export const routes: Route[] = [
     status: 201,
     handle: ({ caller, body }, ctx) =>
       changePractice(ctx, caller.practice.id, async (tx, { id: professionalId }) =>
-        getService(tx, professionalId, ctx.clock.now(), await insertService(tx, professionalId, body)),
+        getService(
+          tx,
+          professionalId,
+          ctx.clock.now(),
+          await insertService(tx, professionalId, body, ctx.clock.now()),
+        ),
       ),
   }),
   route({
@@ -47,7 +52,7 @@ export const routes: Route[] = [
     reply: service,
     handle: ({ caller, params, body }, ctx) =>
       changePractice(ctx, caller.practice.id, async (tx, practice) => {
-        await updateService(tx, practice.id, params.id, body);
+        await updateService(tx, practice.id, params.id, body, ctx.clock.now());
         return getService(tx, practice.id, ctx.clock.now(), params.id);
       }),
   }),

@@ -10,7 +10,13 @@ const selectServices = (db: Db, professionalId: string, now: Date) =>
   db
     .selectFrom('services')
     .select(['id', 'professionalId', 'name', 'durationMin', 'bufferMin', 'stepMin', 'priceMinor', 'currency'])
-    .select(['active', 'staffOnly', 'tidyOnly', hasFutureAppointments('services', now).as('inUse')])
+    .select([
+      'active',
+      'staffOnly',
+      'tidyOnly',
+      'recallMonths',
+      hasFutureAppointments('services', now).as('inUse'),
+    ])
     .select(
       sql<string[]>`array(
         select l.id::text from service_locations sl
@@ -66,10 +72,11 @@ export async function insertService(
   db: Db,
   professionalId: string,
   { locationIds, ...fields }: NewService,
+  now: Date,
 ): Promise<string> {
   const { id } = await db
     .insertInto('services')
-    .values({ ...fields, professionalId })
+    .values({ ...fields, professionalId, recallSince: now })
     .returning('id')
     .executeTakeFirstOrThrow();
   await offerAt(db, professionalId, id, locationIds);
@@ -81,11 +88,16 @@ export async function updateService(
   professionalId: string,
   id: string,
   { locationIds, ...changes }: ServiceChanges,
+  now: Date,
 ): Promise<void> {
+  const recallSince =
+    changes.recallMonths === undefined
+      ? undefined
+      : sql<Date>`case when recall_months = ${changes.recallMonths} then recall_since else ${now} end`;
   found(
     await db
       .updateTable('services')
-      .set({ ...changes, id })
+      .set({ ...changes, id, recallSince })
       .where('professionalId', '=', professionalId)
       .where('id', '=', id)
       .returning('id')

@@ -7,6 +7,7 @@ export { findSlots, type Search } from './find-slots';
 export { loadHours } from './hours';
 export { coveredBy, type Interval, mergeIntervals } from './intervals';
 export {
+  BUSY_FRESH_MS,
   dayOf,
   type ExplainedSlots,
   explainSlots,

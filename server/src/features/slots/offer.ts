@@ -7,7 +7,7 @@ import { findSlots, type Search } from './find-slots';
 import { patientSearch, type Wish } from './search';
 import { loadPlace, type Place, type PlaceQuery } from './store';
 
-const BUSY_FRESH_MS = 30_000;
+export const BUSY_FRESH_MS = 30_000;
 
 /** Like `loadPlace`, but first refreshes a linked calendar's blocks when they are stale. */
 export async function loadFreshPlace(
@@ -18,7 +18,7 @@ export async function loadFreshPlace(
   const place = await loadPlace(ctx.db, query);
   admit?.(place);
   const ageMs = ctx.clock.now().getTime() - (place.busyRefreshedAt?.getTime() ?? 0);
-  if (!place.calendarConnected || ageMs <= BUSY_FRESH_MS || !ctx.busyTimes) return place;
+  if (!place.calendarConnected || ageMs <= BUSY_FRESH_MS || !ctx.calendar) return place;
   await ctx.busyTimes.refresh(ctx, place.professionalId);
   return loadPlace(ctx.db, query);
 }

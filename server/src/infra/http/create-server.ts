@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import sse from '@fastify/sse';
@@ -18,15 +19,28 @@ import type { Route } from './route';
 const MAX_JSON_BYTES = 100_000;
 const REQUESTS_PER_MINUTE = 1200;
 
-function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = refusalFor(error, request);
-  reply
-    .code(refusal.status)
-    .type('application/json')
-    .send(refusal.toReply(languageOf(request)));
+type RefusalPage = (ctx: Context, refusal: Refusal, request: FastifyRequest, reply: FastifyReply) => string;
+
+function wantsPage(request: FastifyRequest): boolean {
+  const definition = request.routeOptions.config?.definition;
+  return (definition ? definition.produces : request.headers.accept)?.startsWith('text/html') ?? false;
 }
 
-export async function createServer(ctx: Context, routes: Route[]): Promise<FastifyInstance> {
+export async function createServer(
+  ctx: Context,
+  routes: Route[],
+  refusalPage: RefusalPage,
+): Promise<FastifyInstance> {
+  function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const refusal = refusalFor(error, request);
+    if (wantsPage(request)) reply.send(refusalPage(ctx, refusal, request, reply));
+    else
+      reply
+        .code(refusal.status)
+        .type('application/json')
+        .send(refusal.toReply(languageOf(request)));
+  }
+
   const server = fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Links carry tokens, so no URL is ever logged.
@@ -54,12 +68,15 @@ export async function createServer(ctx: Context, routes: Route[]): Promise<Fasti
       directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
     },
     strictTransportSecurity: ctx.settings.publicUrl.startsWith('https:'),
+    // The policy's frame-ancestors decides, since booking pages may be framed.
+    xFrameOptions: false,
   });
   await server.register(rateLimit, {
     max: REQUESTS_PER_MINUTE,
     keyGenerator: (request) => networkOf(request.ip),
     allowList: (request) => isLoopback(request.ip),
   });
+  await server.register(compress, { encodings: ['br', 'gzip'], threshold: 4096, globalDecompression: false });
   await server.register(sse);
 
   registerRoutes(server, ctx, routes);

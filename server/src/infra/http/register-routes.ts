@@ -21,8 +21,9 @@ declare module 'fastify' {
 export const languageOf = (request: FastifyRequest): Language =>
   preferredLanguage(request.headers['accept-language']) ?? 'en';
 
-function read(shape: Shape | undefined, input: unknown): unknown {
-  const result = shape ? check(shape, input ?? {}) : { value: undefined };
+/** The input as the shape lets it through, or a 400. */
+export function read<T>(shape: Shape<T>, input: unknown): T {
+  const result = check(shape, input ?? {});
   if ('problems' in result) throw invalid(result.problems);
   return result.value;
 }
@@ -41,6 +42,8 @@ function addRoute(server: FastifyInstance, ctx: Context, definition: Route): voi
     config: { access, definition },
     bodyLimit: typeof accepts === 'object' ? accepts.maxBytes : undefined,
     sse: produces === 'text/event-stream' ? 'manual' : undefined,
+    // These replies are small, and compressing them would take longer than finding them.
+    compress: path.startsWith('/public/') ? false : undefined,
     exposeHeadRoute: produces !== 'text/event-stream',
     // Before the body is read, so that a stranger can't make us buffer an upload.
     async onRequest(request) {
@@ -50,8 +53,8 @@ function addRoute(server: FastifyInstance, ctx: Context, definition: Route): voi
       const input = {
         caller: request.caller,
         params: readParams(definition.params, request.params),
-        query: read(definition.query, request.query),
-        body: read(definition.body, request.body),
+        query: definition.query && read(definition.query, request.query),
+        body: definition.body && read(definition.body, request.body),
         language: languageOf(request),
         request,
         reply,

@@ -1,9 +1,11 @@
 import { accounts } from './accounts';
 import { calendar } from './calendar';
 import { diary } from './diary';
+import { messages } from './messages';
 import { patients } from './patients';
 import { plumbing } from './plumbing';
 import { practice } from './practice';
+import { waitlist } from './waitlist';
 
 /**
  * Applied in the order of their names. A table that points at another record of a practice does so with the
@@ -16,4 +18,6 @@ export const migrations: Record<string, string> = {
   '040-diary': diary,
   '050-plumbing': plumbing,
   '060-calendar': calendar,
+  '070-messages': messages,
+  '080-waitlist': waitlist,
 };

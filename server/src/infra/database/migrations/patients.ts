@@ -14,11 +14,13 @@ create table patients (
   blocked boolean not null default false,
   possible_duplicate boolean not null default false,
   erasure_requested_at timestamptz,
+  import_id uuid,
   created_at timestamptz not null,
   unique (professional_id, id),
   check (phone is not null or email is not null)
 );
 create index on patients (professional_id, name_key, id);
+create index on patients (professional_id, created_at) where possible_duplicate;
 create index on patients (phone, professional_id) where phone is not null;
 create index on patients (email, professional_id) where email is not null;
 

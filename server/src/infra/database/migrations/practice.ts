@@ -18,6 +18,14 @@ create table professionals (
   language text not null,
   country text,
   hide_prices boolean not null default false,
+  reminder_rules jsonb not null default '[
+    {"offsetMin": 1440, "channels": ["whatsapp", "email"]},
+    {"offsetMin": 120, "channels": ["whatsapp", "email", "push"]}]',
+  whats_app_enabled boolean not null default true,
+  discreet boolean not null default false,
+  push_booked boolean not null default true,
+  push_cancelled boolean not null default true,
+  push_rescheduled boolean not null default true,
   deletion_requested_at timestamptz,
   created_at timestamptz not null,
   check (not published or (slug is not null and deletion_requested_at is null))
@@ -77,6 +85,9 @@ create table services (
   active boolean not null,
   staff_only boolean not null,
   tidy_only boolean not null,
+  recall_months integer,
+  -- When the interval was set. Those who were due before then are a backlog, which is never sent unasked.
+  recall_since timestamptz,
   unique (professional_id, id)
 );
 

@@ -85,3 +85,8 @@ export interface DiaryTables {
 }
 
 export type AppointmentRow = Selectable<DiaryTables['appointments']>;
+
+export type ExtraDetails = Pick<
+  AppointmentRow,
+  'extraPhone' | 'extraEmail' | 'extraConsentWhatsApp' | 'extraConsentEmail'
+>;

@@ -1,9 +1,11 @@
 import type { AccountTables } from './accounts';
 import type { CalendarTables } from './calendar';
 import type { DiaryTables } from './diary';
+import type { MessageTables } from './messages';
 import type { PatientTables } from './patients';
 import type { PlumbingTables } from './plumbing';
 import type { PracticeTables } from './practice';
+import type { WaitlistTables } from './waitlist';
 
 export interface Tables
   extends AccountTables,
@@ -11,4 +13,6 @@ export interface Tables
     PatientTables,
     DiaryTables,
     PlumbingTables,
-    CalendarTables {}
+    CalendarTables,
+    MessageTables,
+    WaitlistTables {}

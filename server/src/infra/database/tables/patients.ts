@@ -20,6 +20,7 @@ export interface PatientTables {
     blocked: Generated<boolean>;
     possibleDuplicate: Generated<boolean>;
     erasureRequestedAt: Date | null;
+    importId: string | null;
     createdAt: Date;
   };
   audit: {

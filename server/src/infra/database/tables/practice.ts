@@ -1,5 +1,6 @@
 import type { Language } from '@careslot/core/language';
 import type { LocalDate } from '@careslot/core/local-date';
+import type { ReminderRule } from '@careslot/core/shapes/messages';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 export interface PracticeTables {
@@ -23,6 +24,12 @@ export interface PracticeTables {
     /** Null follows the time zone. */
     country: string | null;
     hidePrices: Generated<boolean>;
+    reminderRules: JSONColumnType<ReminderRule[], undefined, string>;
+    whatsAppEnabled: Generated<boolean>;
+    discreet: Generated<boolean>;
+    pushBooked: Generated<boolean>;
+    pushCancelled: Generated<boolean>;
+    pushRescheduled: Generated<boolean>;
     deletionRequestedAt: Date | null;
     createdAt: Date;
   };
@@ -53,6 +60,8 @@ export interface PracticeTables {
     active: boolean;
     staffOnly: boolean;
     tidyOnly: boolean;
+    recallMonths: number | null;
+    recallSince: Date | null;
   };
   serviceLocations: { professionalId: string; serviceId: string; locationId: string };
   availabilityRules: {

@@ -1,0 +1,33 @@
+import type { Phrase } from './language';
+import type { AlertType } from './shapes/alert';
+
+export const alertText: Record<AlertType, Phrase> = {
+  booked: { en: 'New booking', es: 'Nueva cita', pt: 'Nova consulta' },
+  cancelled: { en: 'Appointment cancelled', es: 'Cita cancelada', pt: 'Consulta cancelada' },
+  rescheduled: { en: 'Appointment moved', es: 'Cita reprogramada', pt: 'Consulta remarcada' },
+  not_coming: {
+    en: "A patient can't come",
+    es: 'Un paciente no puede asistir',
+    pt: 'Um paciente não pode ir',
+  },
+  clash: {
+    en: 'Clash with your Google Calendar',
+    es: 'Conflicto con tu Google Calendar',
+    pt: 'Conflito com seu Google Agenda',
+  },
+  series_clash: {
+    en: "A regular's time has a clash",
+    es: 'Conflicto en el horario de un paciente habitual',
+    pt: 'Conflito no horário de um paciente fixo',
+  },
+  calendar_edit: {
+    en: 'Edited in Google, but the appointment has not changed',
+    es: 'Se editó en Google, pero la cita no cambió',
+    pt: 'Editada no Google, mas a consulta não mudou',
+  },
+  erasure_request: {
+    en: 'A patient asks for their data to be deleted',
+    es: 'Un paciente pide eliminar sus datos',
+    pt: 'Um paciente pede a exclusão dos dados',
+  },
+};

@@ -1,0 +1,68 @@
+import { channels, reasons } from '../delivery';
+import { boolean, id, instant, integer, localDate, string, token } from './fields';
+import { array, type Infer, nullable, object, oneOf, optional, partial, refine } from './shape';
+
+const reminderRule = object({ offsetMin: integer(5, 43_200), channels: array(oneOf(channels), 3).unique() });
+export type ReminderRule = Infer<typeof reminderRule>;
+
+export const reminderRules = object({
+  rules: refine(
+    array(reminderRule, 5),
+    (rules) => new Set(rules.map((rule) => rule?.offsetMin)).size === rules.length,
+    {
+      en: 'Give each reminder its own time',
+      es: 'Cada recordatorio debe tener su propio momento',
+      pt: 'Cada lembrete precisa ter seu próprio momento',
+    },
+  ),
+});
+
+export const messageKinds = [
+  'reminder',
+  'booked',
+  'rescheduled',
+  'cancelled',
+  'rebook',
+  'offer',
+  'recall',
+  'alert',
+] as const;
+export type MessageKind = (typeof messageKinds)[number];
+
+export const loggedMessage = object({
+  id,
+  kind: oneOf(messageKinds),
+  channel: oneOf(channels),
+  sendAt: instant,
+  state: oneOf(['scheduled', 'sent', 'failed', 'skipped']),
+  reason: nullable(oneOf(reasons)),
+  error: nullable(string).description('Why it failed or was skipped'),
+  note: nullable(string).description('What limits a message that was sent'),
+});
+export type LoggedMessage = Infer<typeof loggedMessage>;
+
+const switchFields = {
+  whatsAppEnabled: boolean,
+  discreet: boolean.description('Leave names and services out of pushes and calendar events'),
+  pushBooked: boolean,
+  pushCancelled: boolean,
+  pushRescheduled: boolean,
+};
+export const messageSwitches = partial(switchFields);
+
+export const messageSettings = object({
+  ...switchFields,
+  emailDelivers: boolean,
+  pushDelivers: boolean.description('Pushes reach a phone whose app is closed'),
+  whatsApp: oneOf(['not_set_up', 'not_submitted', 'pending', 'rejected', 'approved']),
+});
+export type MessageSettings = Infer<typeof messageSettings>;
+
+const obstacle = nullable(oneOf(reasons)).description('Null when messages get through');
+export const patientChannels = object({ whatsapp: obstacle, email: obstacle });
+export type PatientChannels = Infer<typeof patientChannels>;
+
+export const manualMessageQuery = object({ date: optional(localDate), appointmentId: optional(id) });
+export const manualMessages = object({ items: array(object({ appointmentId: id, whatsAppUrl: string })) });
+
+export const device = object({ pushToken: token, platform: oneOf(['android', 'ios']) });

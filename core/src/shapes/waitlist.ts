@@ -1,0 +1,56 @@
+import { dayParts } from '../day-parts';
+import { honeypot } from './booking';
+import { boolean, count, id, inOrder, instant, language, line, localDate, string } from './fields';
+import { typedPatient } from './patient';
+import { array, type Infer, nullable, object, oneOf, optional, withDefault } from './shape';
+
+const wantedParts = withDefault(array(oneOf(dayParts), 3).unique(), []).description('Any time when empty');
+const wishFields = { serviceId: id, locationId: id, from: localDate, to: localDate, dayParts: wantedParts };
+
+export const waitlistRequest = inOrder(
+  object({
+    slug: line(100),
+    ...wishFields,
+    patient: typedPatient,
+    language: optional(language),
+    website: honeypot,
+  }),
+);
+export type WaitlistRequest = Infer<typeof waitlistRequest>;
+
+export const newWaitlistEntry = inOrder(object({ patientId: id, ...wishFields }));
+export type NewWaitlistEntry = Infer<typeof newWaitlistEntry>;
+
+export const waitlistEntry = object({
+  id,
+  patientId: id,
+  patientName: string,
+  serviceName: string,
+  locationName: string,
+  from: localDate,
+  to: localDate,
+  dayParts: array(oneOf(dayParts)),
+  appointmentId: nullable(id).description('The visit that an earlier time would replace'),
+  reachable: boolean.description('Offers can be sent to them'),
+  offerCount: count,
+  createdAt: instant,
+});
+export type WaitlistEntry = Infer<typeof waitlistEntry>;
+
+const opening = object({ id, startAt: instant, endAt: instant });
+export type Opening = Infer<typeof opening>;
+export const openingList = object({ items: array(opening) });
+
+export const dueRecall = object({
+  lastVisitId: id,
+  patientId: id,
+  patientName: string,
+  serviceId: id,
+  serviceName: string,
+  lastVisitAt: instant,
+  invitedAt: nullable(instant),
+  reachable: boolean.description('An invitation can be sent to them'),
+});
+export type DueRecall = Infer<typeof dueRecall>;
+
+export const recallInvitations = object({ lastVisitIds: array(id, 2000).min(1) });

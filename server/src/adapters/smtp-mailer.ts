@@ -1,0 +1,50 @@
+import { createTransport } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
+import { DeliveryError, unreachable } from '../ports/delivery-error';
+import type { Mailer } from '../ports/mailer';
+
+function classify({ code, responseCode = 0 }: { code?: string; responseCode?: number }): DeliveryError {
+  // A refused login is for the operator to fix, and says nothing about the address.
+  if (code === 'EAUTH') return new DeliveryError('provider_set_up', true);
+  const aboutThisMail = code === 'EENVELOPE' || code === 'EMESSAGE';
+  const deferred = responseCode >= 400 && responseCode < 500;
+  return aboutThisMail && !deferred ? new DeliveryError('refused', false) : unreachable();
+}
+
+export function createSmtpMailer(url: string, mailFrom: string, timeoutMs: number): Mailer {
+  const [{ name = '', address = '' } = {}] = addressparser(mailFrom, { flatten: true });
+  const transport = createTransport({
+    url,
+    pool: true,
+    maxConnections: 8,
+    maxRequeues: 0,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
+  return {
+    delivers: true,
+    async send({ from, to, subject, html, text, replyTo, messageId, invitation, unsubscribeUrl }) {
+      await transport
+        .sendMail({
+          from: { name: from ?? name, address },
+          to: { name: '', address: to },
+          subject,
+          html,
+          text,
+          replyTo,
+          messageId: messageId && `<${messageId}@${address.split('@')[1]}>`,
+          icalEvent: invitation,
+          headers: unsubscribeUrl
+            ? {
+                'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+                'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+              }
+            : undefined,
+        })
+        .catch((error) => Promise.reject(classify(error)));
+    },
+    // Pooled connections close by themselves when idle, and nothing else is kept.
+    tidy: async () => {},
+  };
+}

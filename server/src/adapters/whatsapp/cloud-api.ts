@@ -1,0 +1,109 @@
+import type { WhatsAppSettings } from '../../infra/settings';
+import type { Template, TemplateMessage, WhatsApp } from '../../ports/whatsapp';
+import { bearerJson, fetchJson } from '../fetch-json';
+import { errorFor } from './errors';
+import { readWebhook } from './webhook';
+
+/** Without this, WhatsApp would still deliver a reminder weeks after the visit. */
+const TIME_TO_LIVE_SECONDS = 7200;
+
+/** A parameter can't be empty, or hold a line break or a run of spaces. */
+const asParameter = (text: string): object => ({
+  type: 'text',
+  text:
+    text
+      .replace(/\s*\n\s*/g, ', ')
+      .replace(/\s+/g, ' ')
+      .trim() || '-',
+});
+
+const button = (index: number, kind: string, parameter: object): object => ({
+  type: 'button',
+  sub_type: kind,
+  index: String(index),
+  parameters: [parameter],
+});
+
+const componentsOf = ({ parameters, payloads, linkEnding }: TemplateMessage): object[] => [
+  { type: 'body', parameters: parameters.map(asParameter) },
+  ...payloads.map((payload, index) => button(index, 'quick_reply', { type: 'payload', payload })),
+  button(payloads.length, 'url', { type: 'text', text: linkEnding }),
+];
+
+const definitionOf = ({ name, language, category, body, examples, replies, link }: Template): object => ({
+  name,
+  language,
+  category,
+  message_send_ttl_seconds: category === 'UTILITY' ? TIME_TO_LIVE_SECONDS : undefined,
+  components: [
+    { type: 'BODY', text: body, example: { body_text: [examples] } },
+    {
+      type: 'BUTTONS',
+      buttons: [
+        ...replies.map((text) => ({ type: 'QUICK_REPLY', text })),
+        { type: 'URL', text: link.label, url: `${link.baseUrl}{{1}}`, example: [`${link.baseUrl}example`] },
+      ],
+    },
+  ],
+});
+
+type TemplateList = Awaited<ReturnType<WhatsApp['listTemplates']>>;
+
+export function createCloudApi(settings: WhatsAppSettings, timeoutMs: number): WhatsApp {
+  async function call<Answer>(path: string, request?: object): Promise<Answer> {
+    const url = `${settings.apiUrl}/${path}`;
+    const { response, body } = await fetchJson<Answer & { error?: { code?: number } }>(
+      url,
+      bearerJson(settings.token, request),
+      timeoutMs,
+    );
+    if (!response.ok) throw errorFor(body.error?.code);
+    return body;
+  }
+
+  const send = (to: string, content: object) =>
+    call<{ messages: [{ id: string }]; contacts?: { wa_id?: string }[] }>(
+      `${settings.phoneNumberId}/messages`,
+      {
+        messaging_product: 'whatsapp',
+        to,
+        ...content,
+      },
+    );
+
+  async function listTemplates(after?: string): Promise<TemplateList> {
+    const query = new URLSearchParams({
+      fields: 'name,language,status',
+      limit: '100',
+      ...(after && { after }),
+    });
+    const { data, paging } = await call<{
+      data: TemplateList;
+      paging?: { next?: string; cursors?: { after?: string } };
+    }>(`${settings.businessAccountId}/message_templates?${query}`);
+    const page = data.map(({ name, language, status }) => ({ name, language, status }));
+    return paging?.next && paging.cursors?.after
+      ? [...page, ...(await listTemplates(paging.cursors.after))]
+      : page;
+  }
+
+  return {
+    async sendTemplate(message) {
+      const { messages, contacts } = await send(message.to, {
+        type: 'template',
+        template: {
+          name: message.name,
+          language: { code: message.language },
+          components: componentsOf(message),
+        },
+        biz_opaque_callback_data: message.reference,
+      });
+      return { id: messages[0].id, waId: contacts?.[0]?.wa_id ?? message.to.slice(1) };
+    },
+    sendText: async (waId, body) => void (await send(`+${waId}`, { type: 'text', text: { body } })),
+    submitTemplate: (template) =>
+      call(`${settings.businessAccountId}/message_templates`, definitionOf(template)),
+    listTemplates: () => listTemplates(),
+    readWebhook: (body, signature) => readWebhook(settings, body, signature),
+  };
+}

@@ -1,0 +1,49 @@
+import { createHmac } from 'node:crypto';
+import { sameSecret } from '../../infra/keys';
+import type { WhatsAppSettings } from '../../infra/settings';
+import type { Incoming } from '../../ports/whatsapp';
+import { errorFor } from './errors';
+
+interface Change {
+  field?: string;
+  value?: {
+    metadata?: { phone_number_id?: string };
+    statuses?: { status?: string; biz_opaque_callback_data?: string; errors?: { code?: number }[] }[];
+    messages?: {
+      id: string;
+      type?: string;
+      from?: string;
+      text?: { body?: string };
+      button?: { payload?: string };
+      context?: { id?: string };
+    }[];
+  };
+}
+
+function readChange({ field, value }: Change, phoneNumberId: string): Incoming[] {
+  if (field === 'message_template_status_update') return [{ type: 'templates_changed' }];
+  if (field !== 'messages' || value?.metadata?.phone_number_id !== phoneNumberId) return [];
+  // A message counts as sent once accepted, so of its statuses only a failure changes anything.
+  const failures = (value.statuses ?? []).flatMap(
+    ({ status, biz_opaque_callback_data: reference, errors }): Incoming[] =>
+      status === 'failed' && reference
+        ? [{ type: 'failure', reference, error: errorFor(errors?.[0]?.code) }]
+        : [],
+  );
+  const messages = (value.messages ?? []).flatMap(
+    ({ id, type, from = '', text, button, context }): Incoming[] =>
+      type === 'reaction'
+        ? []
+        : [{ type: 'message', id, from, text: text?.body, payload: button?.payload, repliesTo: context?.id }],
+  );
+  return [...failures, ...messages];
+}
+
+export function readWebhook(settings: WhatsAppSettings, body: Buffer, signature: string): Incoming[] | null {
+  if (!sameSecret(signature, `sha256=${createHmac('sha256', settings.appSecret).update(body).digest('hex')}`))
+    return null;
+  const { entry = [] }: { entry?: { changes?: Change[] }[] } = JSON.parse(body.toString());
+  return entry
+    .flatMap(({ changes = [] }) => changes)
+    .flatMap((change) => readChange(change, settings.phoneNumberId));
+}

@@ -1,0 +1,66 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  tooManyRows: {
+    en: 'The file has more than 100,000 rows. Split it and import the parts.',
+    es: 'El archivo tiene más de 100 000 filas. Divídelo e importa cada parte.',
+    pt: 'O arquivo tem mais de 100.000 linhas. Divida-o e importe as partes.',
+  },
+  hugeWorkbook: {
+    en: 'The workbook is too large once unpacked. Save the list as CSV.',
+    es: 'El libro es demasiado grande al descomprimirlo. Guarda la lista como CSV.',
+    pt: 'A planilha é grande demais quando descompactada. Salve a lista como CSV.',
+  },
+  unreadable: {
+    en: 'This is not a CSV, Excel (.xlsx) or vCard file that can be read. Save it as one of those.',
+    es: 'No es un archivo CSV, Excel (.xlsx) o vCard legible. Guárdalo en uno de esos formatos.',
+    pt: 'Não é um arquivo CSV, Excel (.xlsx) ou vCard legível. Salve-o em um desses formatos.',
+  },
+  empty: { en: 'The file has no rows', es: 'El archivo no tiene filas', pt: 'O arquivo não tem linhas' },
+  brokenQuote: {
+    en: (row: number) => `Row ${row} opens a quotation mark that is never closed`,
+    es: (row: number) => `La fila ${row} abre unas comillas que no se cierran`,
+    pt: (row: number) => `A linha ${row} abre aspas que não são fechadas`,
+  },
+  noName: { en: 'There is no name', es: 'No tiene nombre', pt: 'Não tem nome' },
+  noContact: {
+    en: (name: string) => `${name} has no phone or email`,
+    es: (name: string) => `${name} no tiene teléfono ni correo`,
+    pt: (name: string) => `${name} não tem telefone nem e-mail`,
+  },
+  badPhone: {
+    en: (value: string) => `“${value}” is not a full phone number`,
+    es: (value: string) => `“${value}” no es un teléfono completo`,
+    pt: (value: string) => `“${value}” não é um telefone completo`,
+  },
+  badEmail: {
+    en: (value: string) => `“${value}” is not an email address`,
+    es: (value: string) => `“${value}” no es un correo válido`,
+    pt: (value: string) => `“${value}” não é um e-mail válido`,
+  },
+  badDate: {
+    en: (value: string) => `“${value}” is not a birth date that can be read`,
+    es: (value: string) => `“${value}” no es una fecha de nacimiento legible`,
+    pt: (value: string) => `“${value}” não é uma data de nascimento legível`,
+  },
+  ambiguousDate: {
+    en: (value: string) => `“${value}” could have the day or the month first. Choose the order of dates.`,
+    es: (value: string) => `En “${value}” puede ir primero el día o el mes. Elige el orden de las fechas.`,
+    pt: (value: string) => `Em “${value}” pode vir primeiro o dia ou o mês. Escolha a ordem das datas.`,
+  },
+  badText: {
+    en: 'The name or the notes are too long, or have characters that cannot be stored',
+    es: 'El nombre o las notas son demasiado largos o tienen caracteres que no se pueden guardar',
+    pt: 'O nome ou as notas são longos demais ou têm caracteres que não podem ser salvos',
+  },
+  known: {
+    en: (name: string) => `${name} is already a patient`,
+    es: (name: string) => `${name} ya es paciente`,
+    pt: (name: string) => `${name} já é paciente`,
+  },
+  repeated: {
+    en: (row: number) => `It repeats row ${row}`,
+    es: (row: number) => `Repite la fila ${row}`,
+    pt: (row: number) => `Repete a linha ${row}`,
+  },
+} satisfies Text;

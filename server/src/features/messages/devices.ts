@@ -1,0 +1,48 @@
+import type { Db } from '../../infra/database/database';
+import type { Caller } from '../../infra/http/caller';
+
+/** A session has one token, and a token one session, so a phone that changes hands gets nothing of its old user's. */
+export async function registerDevice(
+  db: Db,
+  { practice, sessionId }: Caller,
+  device: { pushToken: string; platform: string },
+): Promise<void> {
+  await db
+    .deleteFrom('devices')
+    .where('pushToken', '=', device.pushToken)
+    .where('sessionId', '<>', sessionId)
+    .execute();
+  await db
+    .insertInto('devices')
+    .values({ ...device, sessionId, professionalId: practice.id })
+    .onConflict((conflict) => conflict.columns(['professionalId', 'sessionId']).doUpdateSet(device))
+    .execute();
+}
+
+/** The tokens of those who are still signed in and still have access. */
+export async function listTokens(
+  db: Db,
+  practice: { id: string; accountId: string },
+  now: Date,
+  withStaff: boolean,
+): Promise<string[]> {
+  const staff = db.selectFrom('staff').select('accountId').where('professionalId', '=', practice.id);
+  const rows = await db
+    .selectFrom('devices')
+    .innerJoin('sessions as s', 's.id', 'devices.sessionId')
+    .select('pushToken')
+    .where('professionalId', '=', practice.id)
+    .where('s.expiresAt', '>', now)
+    .where((eb) =>
+      eb.or([
+        eb('s.accountId', '=', practice.accountId),
+        ...(withStaff ? [eb('s.accountId', 'in', staff)] : []),
+      ]),
+    )
+    .execute();
+  return rows.map(({ pushToken }) => pushToken);
+}
+
+export async function forgetToken(db: Db, pushToken: string): Promise<void> {
+  await db.deleteFrom('devices').where('pushToken', '=', pushToken).execute();
+}

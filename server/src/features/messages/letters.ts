@@ -1,0 +1,89 @@
+import type { Language } from '@careslot/core/language';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/database/database';
+import type { AppointmentRow } from '../../infra/database/tables/diary';
+import type { MessageRow } from '../../infra/database/tables/messages';
+import type { Professional } from '../../infra/database/tables/practice';
+import type { Recipient } from './consent';
+
+type Draft = Pick<MessageRow, 'professionalId' | 'appointmentId' | 'patientId' | 'kind' | 'details'>;
+
+/** A message with the records that it speaks of, as they are now. */
+export interface Letter<Message extends Draft = Draft> extends Recipient {
+  message: Message;
+  practice: Professional & { email: string };
+  appointment?: AppointmentRow;
+  location?: { name: string; address: string | null; isOnline: boolean };
+  language: Language;
+}
+
+const among = (column: string, ids: (string | null | undefined)[]) =>
+  sql<boolean>`${sql.ref(column)} = any(${[...new Set(ids.filter(Boolean))]}::uuid[])`;
+
+const byId = <Row extends { id: string }>(rows: Row[]): Map<string | null | undefined, Row> =>
+  new Map(rows.map((row) => [row.id, row]));
+
+/** A message whose patient has just been erased is left out. */
+export async function toLetters<Message extends Draft>(
+  db: Db,
+  messages: Message[],
+): Promise<Letter<Message>[]> {
+  const appointments = byId(
+    await db
+      .selectFrom('appointments')
+      .selectAll()
+      .where(
+        among(
+          'id',
+          messages.map((m) => m.appointmentId),
+        ),
+      )
+      .execute(),
+  );
+  const patientIdOf = (m: Message) => m.patientId ?? appointments.get(m.appointmentId)?.patientId;
+  const locationIdOf = (m: Message) => m.details.locationId ?? appointments.get(m.appointmentId)?.locationId;
+  const [practices, patients, locations] = await Promise.all([
+    db
+      .selectFrom('professionals as p')
+      .innerJoin('accounts', 'accounts.id', 'p.accountId')
+      .selectAll('p')
+      .select('accounts.email')
+      .where(
+        among(
+          'p.id',
+          messages.map((m) => m.professionalId),
+        ),
+      )
+      .execute()
+      .then(byId),
+    db
+      .selectFrom('patients')
+      .selectAll()
+      .where(among('id', messages.map(patientIdOf)))
+      .execute()
+      .then(byId),
+    db
+      .selectFrom('locations')
+      .select(['id', 'name', 'address', 'isOnline'])
+      .where(among('id', messages.map(locationIdOf)))
+      .execute()
+      .then(byId),
+  ]);
+
+  return messages.flatMap((message) => {
+    const practice = practices.get(message.professionalId);
+    const patient = patients.get(patientIdOf(message));
+    const appointment = appointments.get(message.appointmentId);
+    if (!practice || !patient) return [];
+    const language = appointment?.language ?? patient.language ?? practice.language;
+    return {
+      message,
+      practice,
+      patient,
+      appointment,
+      language,
+      location: locations.get(locationIdOf(message)),
+      extra: message.details.extra ?? appointment,
+    };
+  });
+}

@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import type { Context } from '../../infra/context';
+import type { Db } from '../../infra/database/database';
+import type { ExtraDetails } from '../../infra/database/tables/diary';
+import type { Professional } from '../../infra/database/tables/practice';
+import { loadOptOuts, obstacleTo } from './consent';
+
+/** Says of each of these patients whether an invitation to book online would be sent, and could be taken up. */
+export async function loadReachability(
+  ctx: Context,
+  db: Db,
+  practice: Professional,
+  patientIds: string[],
+): Promise<(patientId: string, extra?: ExtraDetails) => boolean> {
+  const rows = await db
+    .selectFrom('patients')
+    .selectAll()
+    .where(sql<boolean>`id = any(${patientIds}::uuid[]) and not blocked`)
+    .execute();
+  const patients = new Map(rows.map((patient) => [patient.id, patient]));
+  const hasStopped = await loadOptOuts(ctx, db, [practice.id]);
+  return (patientId, extra) => {
+    const patient = patients.get(patientId);
+    return (['email', 'whatsapp'] as const).some(
+      (channel) => patient && !obstacleTo(ctx, practice, channel, { patient, extra }, hasStopped),
+    );
+  };
+}

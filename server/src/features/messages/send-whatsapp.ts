@@ -1,0 +1,41 @@
+import { DAY_MIN } from '@careslot/core/local-date';
+import type { Context } from '../../infra/context';
+import type { MessageRow } from '../../infra/database/tables/messages';
+import { found } from '../../infra/errors';
+import { spend } from '../../infra/throttle';
+import { localDateAt } from '../../infra/zones';
+import type { Letter } from './letters';
+import { quietHoursAround } from './quiet-hours';
+import type { Outcome } from './store';
+import { hasReplies, parametersOf, templateLanguages, templateName } from './templates';
+import { factsOf, kindOf, linkOf, visitOf } from './wording';
+
+function withinDailyCap(ctx: Context, { practice }: Letter): Promise<boolean> {
+  const key = `whatsapp ${practice.id} ${localDateAt(ctx.clock.now(), practice.timezone)}`;
+  return spend(ctx, ctx.db, [{ key, limit: found(ctx.settings.whatsApp).dailyCap, windowMin: 2 * DAY_MIN }]);
+}
+
+export async function sendWhatsApp(ctx: Context, letter: Letter<MessageRow>, to: string): Promise<Outcome> {
+  const { message, practice, language } = letter;
+  const kind = kindOf(letter);
+  // One that was planned for the daytime, and has been delayed into the night.
+  const morning = quietHoursAround(message.sendAt, practice.timezone)
+    ? null
+    : quietHoursAround(ctx.clock.now(), practice.timezone)?.morning;
+  if (morning) return { state: 'scheduled', dueAt: morning, attempts: message.attempts - 1 };
+  if (message.attempts === 1 && !(await withinDailyCap(ctx, letter)))
+    return { state: 'failed', reason: 'daily_cap' };
+
+  const { id, waId } = await found(ctx.whatsApp).sendTemplate({
+    to,
+    name: templateName(kind),
+    language: templateLanguages[language],
+    parameters: parametersOf(kind, factsOf(letter)),
+    payloads: hasReplies(kind)
+      ? ['coming', 'not_coming'].map((answer) => `${answer} ${message.id} ${visitOf(letter)?.revision}`)
+      : [],
+    linkEnding: linkOf(ctx, letter).token,
+    reference: message.id,
+  });
+  return { state: 'sent', providerId: id, waId };
+}

@@ -1,0 +1,10 @@
+import type { Feature } from '../../infra/context';
+import { inviteNewlyDue } from './invite';
+import { routes } from './routes';
+
+export { openRecall } from './invite';
+
+export const recall: Feature = {
+  routes,
+  start: (ctx) => ctx.jobs.every('invite-recalls', '5 * * * *', () => inviteNewlyDue(ctx)),
+};

@@ -1,0 +1,15 @@
+import type { Feature } from '../../infra/context';
+import { forgetOldEntries } from './entries';
+import { noteFreedTime } from './openings';
+import { runDueRounds } from './rounds';
+import { routes } from './routes';
+
+export { joinFromPage, wantsEarlier, wishForEarlier } from './join';
+export { acceptOffer, leaveWaitlist, type OpenedOffer, openOffer } from './offer';
+
+export const waitlist: Feature = {
+  routes,
+  listeners: { appointments: noteFreedTime },
+  start: (ctx) => ctx.jobs.sweep('offer-openings', () => runDueRounds(ctx)),
+  tidy: [forgetOldEntries],
+};

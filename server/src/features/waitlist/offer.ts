@@ -1,0 +1,116 @@
+import type { Language } from '@careslot/core/language';
+import type { Context } from '../../infra/context';
+import type { AppointmentRow } from '../../infra/database/tables/diary';
+import type { PatientRow } from '../../infra/database/tables/patients';
+import type { Professional } from '../../infra/database/tables/practice';
+import type { EntryRow } from '../../infra/database/tables/waitlist';
+import { found, Refusal } from '../../infra/errors';
+import { linkedId } from '../../infra/links';
+import { type Desk, getAppointment } from '../appointments';
+import { bookFromPage, moveAsPatient } from '../booking';
+import { getPatient } from '../patients';
+import { changePractice } from '../profile';
+import { dayOf, isOnOffer, loadPlace, occupiedMinOf } from '../slots';
+import { closeEntries } from './entries';
+
+export interface OpenedOffer {
+  id: string;
+  state: 'available' | 'gone' | 'left' | 'accepted';
+  startAt: Date;
+  locationName: string;
+  language: Language;
+  practice: Professional;
+  entry: EntryRow;
+  patient: PatientRow;
+  /** The visit that accepting would move. */
+  moving?: AppointmentRow;
+  /** Set once accepted. */
+  appointmentId: string | null;
+}
+
+export async function openOffer(ctx: Context, token: string): Promise<OpenedOffer> {
+  const { db } = ctx;
+  const offer = found(
+    await db
+      .selectFrom('offers')
+      .selectAll()
+      .where('id', '=', found(linkedId(ctx, 'offer', token)))
+      .executeTakeFirst(),
+  );
+  const entry = found(
+    await db.selectFrom('waitlistEntries').selectAll().where('id', '=', offer.entryId).executeTakeFirst(),
+  );
+  const practice = found(
+    await db
+      .selectFrom('professionals')
+      .selectAll()
+      .where('id', '=', entry.professionalId)
+      .where('deletionRequestedAt', 'is', null)
+      .executeTakeFirst(),
+  );
+  const patient = await getPatient(db, practice.id, entry.patientId);
+  const moving = entry.appointmentId ? await getAppointment(db, practice.id, entry.appointmentId) : undefined;
+  const place = await loadPlace(db, {
+    ...entry,
+    ...dayOf(offer.startAt, practice.timezone),
+    practice,
+    movingIds: moving && [moving.id],
+  });
+  const stillOffered =
+    place.onPage &&
+    isOnOffer(place, offer.startAt, ctx.clock.now(), moving && occupiedMinOf(moving)) &&
+    (!moving || offer.startAt < moving.startAt);
+
+  let state: OpenedOffer['state'] = stillOffered ? 'available' : 'gone';
+  if (!entry.open) state = offer.appointmentId ? 'accepted' : 'left';
+  const language = moving?.language ?? patient.language ?? practice.language;
+  return { ...offer, state, entry, practice, patient, moving, language, locationName: place.locationName };
+}
+
+/** Books through the ordinary path, so of two who accept together one gets `slot_taken` and keeps their place. */
+export async function acceptOffer(ctx: Context, offer: OpenedOffer, ip: string): Promise<void> {
+  const { entry, practice, patient, moving, startAt } = offer;
+  if (offer.state === 'accepted') return;
+  if (offer.state !== 'available') throw new Refusal('slot_taken');
+
+  async function markAccepted({ tx }: Desk, appointmentId: string): Promise<void> {
+    if (!(await closeEntries(tx, { professionalId: practice.id, id: entry.id })))
+      throw new Refusal('slot_taken');
+    await tx.updateTable('offers').set({ appointmentId }).where('id', '=', offer.id).execute();
+  }
+
+  if (moving)
+    return moveAsPatient(ctx, moving, startAt, {
+      origin: 'waitlist',
+      onMoved: (desk) => markAccepted(desk, moving.id),
+    });
+  const typed = {
+    name: patient.name,
+    phone: patient.phone ?? entry.extra?.extraPhone,
+    email: patient.email ?? entry.extra?.extraEmail,
+    consentWhatsApp: !patient.phone && entry.extra?.extraConsentWhatsApp === true,
+    consentEmail: !patient.email && entry.extra?.extraConsentEmail === true,
+  };
+  const request = {
+    slug: found(practice.slug),
+    serviceId: entry.serviceId,
+    locationId: entry.locationId,
+    startAt: startAt.toISOString(),
+  };
+  await bookFromPage(
+    ctx,
+    { ...request, patient: typed, language: offer.language },
+    {
+      ip,
+      idempotencyKey: offer.id,
+      origin: 'waitlist',
+      patientId: patient.id,
+      onBooked: (desk, { id }) => markAccepted(desk, id),
+    },
+  );
+}
+
+export const leaveWaitlist = (
+  ctx: Context,
+  { entry: { professionalId, id } }: OpenedOffer,
+): Promise<boolean> => changePractice(ctx, professionalId, (tx) => closeEntries(tx, { professionalId, id }));

@@ -1,0 +1,26 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  nobodyReads: {
+    en: (phone: string | null) =>
+      `Nobody reads this number. Please call the practice${phone ? ` on ${phone}` : ''}. In an emergency, call the emergency services.`,
+    es: (phone: string | null) =>
+      `Nadie lee este número. Llama al consultorio${phone ? ` al ${phone}` : ''}. Si es una urgencia, llama a emergencias.`,
+    pt: (phone: string | null) =>
+      `Ninguém lê este número. Ligue para o consultório${phone ? ` em ${phone}` : ''}. Em caso de urgência, ligue para a emergência.`,
+  },
+  stopped: {
+    en: 'You will get no more messages. Reply START to get them again.',
+    es: 'No recibirás más mensajes. Responde ALTA para volver a recibirlos.',
+    pt: 'Você não receberá mais mensagens. Responda VOLTAR para recebê-las de novo.',
+  },
+  resumed: {
+    en: 'You will get messages again.',
+    es: 'Volverás a recibir mensajes.',
+    pt: 'Você voltará a receber mensagens.',
+  },
+} satisfies Text;
+
+/** Without case, accents or punctuation. "Cancel" is not among them: people mean the appointment. */
+export const stopWords = ['stop', 'unsubscribe', 'baja', 'alto', 'parar', 'pare', 'sair'];
+export const startWords = ['start', 'alta', 'voltar'];

@@ -1,0 +1,55 @@
+import type { Channel, Reason } from '@careslot/core/delivery';
+import type { AlertType } from '@careslot/core/shapes/alert';
+import type { LoggedMessage, MessageKind } from '@careslot/core/shapes/messages';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { ExtraDetails } from './diary';
+
+/** What a message must remember from when it was queued. Times are epoch milliseconds. */
+export interface MessageDetails {
+  offsetMin?: number;
+  /** Its rule has no email, so a refusal on WhatsApp sends one. */
+  fallback?: boolean;
+  /** The visit as it was, or the time on offer. */
+  visit?: { startMs: number; endMs: number; revision: number };
+  /** The starts of the other visits that the same action covered. */
+  moreStartsMs?: number[];
+  /** It waits for the end of WhatsApp's quiet hours. */
+  heldForMorning?: boolean;
+  alertType?: AlertType;
+  locationId?: string;
+  /** The record that its link opens, when that is not the appointment. */
+  linkId?: string;
+  extra?: ExtraDetails;
+}
+
+export interface MessageTables {
+  messages: {
+    id: Generated<string>;
+    professionalId: string;
+    appointmentId: string | null;
+    patientId: string | null;
+    kind: MessageKind;
+    channel: Channel;
+    details: JSONColumnType<MessageDetails>;
+    sendAt: Date;
+    dueAt: Date;
+    state: LoggedMessage['state'];
+    reason: Reason | null;
+    attempts: Generated<number>;
+    address: string | null;
+    providerId: string | null;
+    /** WhatsApp's id for the recipient, which can differ from the number dialled. */
+    waId: string | null;
+  };
+  optOuts: { professionalId: string; addressHash: string };
+  devices: {
+    id: Generated<string>;
+    professionalId: string;
+    sessionId: string;
+    pushToken: string;
+    platform: string;
+  };
+  whatsappTemplates: { name: string; language: string; status: string };
+}
+
+export type MessageRow = Selectable<MessageTables['messages']>;

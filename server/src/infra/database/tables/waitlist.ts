@@ -1,0 +1,44 @@
+import type { DayPart } from '@careslot/core/day-parts';
+import type { LocalDate } from '@careslot/core/local-date';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { ExtraDetails } from './diary';
+
+export interface WaitlistTables {
+  waitlistEntries: {
+    id: Generated<string>;
+    position: Generated<number>;
+    professionalId: string;
+    patientId: string;
+    serviceId: string;
+    locationId: string;
+    appointmentId: string | null;
+    fromDate: LocalDate;
+    toDate: LocalDate;
+    dayParts: DayPart[];
+    extra: JSONColumnType<ExtraDetails | null, string | null, string | null>;
+    open: Generated<boolean>;
+    createdAt: Date;
+  };
+  openings: {
+    id: Generated<string>;
+    professionalId: string;
+    startAt: Date;
+    endAt: Date;
+    asking: boolean;
+    nextRoundAt: Date | null;
+    passedEntryIds: string[];
+  };
+  offers: {
+    id: Generated<string>;
+    professionalId: string;
+    entryId: string;
+    startAt: Date;
+    /** Set once it is accepted. */
+    appointmentId: string | null;
+    createdAt: Date;
+  };
+  recalls: { appointmentId: string; professionalId: string; invitedAt: Date };
+}
+
+export type EntryRow = Selectable<WaitlistTables['waitlistEntries']>;
+export type OpeningRow = Selectable<WaitlistTables['openings']>;

@@ -1,0 +1,147 @@
+import { consentWording } from '@careslot/core/consent';
+import { formatDateTime } from '@careslot/core/date-wording';
+import { dayParts, dayPartText } from '@careslot/core/day-parts';
+import { addDays, MINUTE_MS } from '@careslot/core/local-date';
+import type { InputHTMLAttributes, JSX } from 'preact';
+import { formatInstant, localDateAt } from '../../infra/zones';
+import { FORM_ID, useLanguage, useText } from '../ui/navigation';
+import type { Booking, TypedForm } from './state';
+import { text } from './text';
+
+export type FieldName = 'name' | 'phone' | 'email' | 'note' | 'from' | 'to';
+
+/** The server names the patient's fields as `patient.name`. */
+export const fieldOf = (path: string): string => path.replace('patient.', '');
+
+type FieldProps = { booking: Booking; name: FieldName; hint?: string; initial?: string } & Pick<
+  InputHTMLAttributes,
+  'type' | 'autocomplete' | 'required' | 'maxLength'
+>;
+
+function Field({ booking, name, hint, initial, ...input }: FieldProps): JSX.Element {
+  const language = useLanguage();
+  const t = useText(text);
+  const problem = Object.entries(booking.problem?.fields ?? {}).find(([path]) => fieldOf(path) === name)?.[1];
+  const shared = {
+    id: name,
+    name,
+    value: booking.typed?.[name] ?? initial,
+    'aria-invalid': problem && true,
+    'aria-describedby': problem || hint ? `${name}-help` : undefined,
+  };
+  return (
+    <div class="field">
+      <label for={name}>{t[name]}</label>
+      {(problem || hint) && (
+        <p id={`${name}-help`} class={problem ? 'problem' : 'quiet'}>
+          {problem?.[language] ?? hint}
+        </p>
+      )}
+      {name === 'note' ? (
+        <textarea {...shared} rows={2} maxLength={2000} />
+      ) : (
+        <input {...shared} {...(input as object)} />
+      )}
+    </div>
+  );
+}
+
+const Tick = ({
+  label,
+  ...input
+}: {
+  label: string;
+  name: keyof TypedForm;
+  value?: string;
+  checked: boolean;
+}): JSX.Element => (
+  <label class="tick">
+    <input type="checkbox" {...input} />
+    {label}
+  </label>
+);
+
+function WaitlistWishes(booking: Booking): JSX.Element {
+  const language = useLanguage();
+  const t = useText(text);
+  const today = localDateAt(booking.now, booking.profile.timezone);
+  return (
+    <>
+      <div class="pair">
+        <Field booking={booking} name="from" type="date" initial={today} required />
+        <Field booking={booking} name="to" type="date" initial={addDays(today, 30)} required />
+      </div>
+      <fieldset>
+        <legend>{t.dayParts}</legend>
+        {dayParts.map((part) => (
+          <Tick
+            key={part}
+            name="dayParts"
+            value={part}
+            label={dayPartText[part][language]}
+            checked={booking.typed?.dayParts?.includes(part) ?? false}
+          />
+        ))}
+      </fieldset>
+    </>
+  );
+}
+
+function Deadline({ start, profile, now }: Booking): JSX.Element {
+  const language = useLanguage();
+  const t = useText(text);
+  const deadline = new Date(Date.parse(start ?? '') - profile.cancelCutoffMin * MINUTE_MS);
+  return (
+    <p class="notice">
+      {deadline < now
+        ? t.pastDeadline
+        : t.deadline(formatDateTime(formatInstant(deadline, profile.timezone), language))}
+    </p>
+  );
+}
+
+export function DetailsForm(booking: Booking): JSX.Element {
+  const language = useLanguage();
+  const t = useText(text);
+  const { typed, profile, start, joining, isPreview } = booking;
+  return (
+    <form id={FORM_ID} method="post" class="stack" noValidate>
+      <h2>{joining ? t.waitlist : t.details}</h2>
+      {joining && <WaitlistWishes {...booking} />}
+      <Field booking={booking} name="name" autocomplete="name" maxLength={120} required />
+      <Field
+        booking={booking}
+        name="phone"
+        type="tel"
+        autocomplete="tel"
+        hint={t.contactHint}
+        maxLength={40}
+      />
+      <Field booking={booking} name="email" type="email" autocomplete="email" maxLength={254} />
+      <fieldset class="stack tight">
+        <legend>{t.messages}</legend>
+        <p class="quiet">{joining ? t.offersNeedConsent : t.withoutConsent}</p>
+        <Tick
+          name="consentWhatsApp"
+          label={consentWording.whatsapp[language](profile.name)}
+          checked={Boolean(typed?.consentWhatsApp)}
+        />
+        <Tick
+          name="consentEmail"
+          label={consentWording.email[language](profile.name)}
+          checked={Boolean(typed?.consentEmail)}
+        />
+      </fieldset>
+      {!joining && <Field booking={booking} name="note" />}
+      <input name="website" hidden autocomplete="off" />
+      <input type="hidden" name="key" value={typed?.key || crypto.randomUUID()} />
+      {start && <Deadline {...booking} />}
+      {isPreview && <p class="notice warning">{t.preview}</p>}
+      {(start || joining) && !isPreview && (
+        <button type="submit" class="button" name="intent" value={joining ? 'join' : 'book'}>
+          {joining ? t.waitlist : t.book}
+        </button>
+      )}
+    </form>
+  );
+}

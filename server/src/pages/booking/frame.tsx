@@ -1,0 +1,106 @@
+import { formatDuration } from '@careslot/core/date-wording';
+import type { Language } from '@careslot/core/language';
+import { formatMoney } from '@careslot/core/money';
+import type { ComponentChildren, JSX } from 'preact';
+import { Header, Layout } from '../ui/layout';
+import { useLanguage, useText } from '../ui/navigation';
+import { CallLink, Fact, When, Where } from '../ui/parts';
+import type { Booking, Service } from './state';
+import { text } from './text';
+
+export const priceOf = (
+  { priceMinor, currency }: Pick<Service, 'priceMinor' | 'currency'>,
+  language: Language,
+  country: string,
+): string | null => (priceMinor ? formatMoney(priceMinor, currency, language, country) : null);
+
+/** What WhatsApp and others show when the link is shared. */
+function LinkPreview({ profile, pageUrl }: Booking): JSX.Element {
+  const t = useText(text);
+  const description = [t.bookOnline, ...profile.services.slice(0, 3).map(({ name }) => name)].join(' · ');
+  return (
+    <>
+      <meta name="description" content={description} />
+      <link rel="canonical" href={pageUrl} />
+      <meta property="og:type" content="website" />
+      <meta property="og:url" content={pageUrl} />
+      <meta property="og:title" content={[profile.name, profile.specialty].filter(Boolean).join(' · ')} />
+      <meta property="og:description" content={description} />
+      {profile.photoUrl && <meta property="og:image" content={profile.photoUrl} />}
+    </>
+  );
+}
+
+export function Frame({
+  booking,
+  bare,
+  children,
+}: {
+  booking: Booking;
+  bare?: boolean;
+  children: ComponentChildren;
+}): JSX.Element {
+  const t = useText(text);
+  const { profile } = booking;
+  return (
+    <Layout wide bare={bare} title={`${profile.name} · ${t.bookOnline}`} head={<LinkPreview {...booking} />}>
+      <Header {...profile} />
+      <main class="card stack">{children}</main>
+      <aside class="about stack" aria-label={t.about}>
+        {profile.bio && <p class="lines">{profile.bio}</p>}
+        {profile.locations.map(({ id, name, address }) => (
+          <p key={id} class="grow">
+            <b>{name}</b>
+            <span class="quiet lines">{address}</span>
+          </p>
+        ))}
+        <div>
+          {profile.licenceNumber && (
+            <p class="quiet">
+              {t.licence} {profile.licenceNumber}
+            </p>
+          )}
+          <CallLink phone={profile.publicPhone} />
+        </div>
+      </aside>
+    </Layout>
+  );
+}
+
+/** What has been chosen so far. A step with one option was skipped, and has nothing to change. */
+export function Chosen({
+  booking,
+  settled,
+  children,
+}: {
+  booking: Booking;
+  settled?: boolean;
+  children?: ComponentChildren;
+}): JSX.Element | null {
+  const language = useLanguage();
+  const { profile, service, location, start } = booking;
+  if (!service) return null;
+  const afresh = { start: undefined, date: undefined, location: undefined };
+  return (
+    <ul class="facts">
+      {children}
+      <Fact
+        icon="service"
+        title={service.name}
+        change={!settled && profile.services.length > 1 && { ...afresh, service: undefined }}
+      >
+        {[formatDuration(service.durationMin), priceOf(service, language, profile.country)]
+          .filter(Boolean)
+          .join(' · ')}
+      </Fact>
+      {location && <Where {...location} change={!settled && service.locationIds.length > 1 && afresh} />}
+      {start && (
+        <When
+          startAt={start}
+          timezone={profile.timezone}
+          change={settled ? undefined : { start: undefined }}
+        />
+      )}
+    </ul>
+  );
+}

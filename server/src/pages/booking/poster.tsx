@@ -1,0 +1,54 @@
+import type { Text } from '@careslot/core/language';
+import { formatPhone } from '@careslot/core/phone';
+import type { PublicProfile } from '@careslot/core/shapes/booking';
+import type { JSX } from 'preact';
+import { drawQr } from '../../infra/qr';
+import { Layout, Portrait } from '../ui/layout';
+import { useText } from '../ui/navigation';
+
+const text = {
+  title: {
+    en: 'Book your next appointment online',
+    es: 'Agenda tu próxima cita en línea',
+    pt: 'Agende sua próxima consulta on-line',
+  },
+  scan: {
+    en: "Point your phone's camera at the code",
+    es: 'Apunta la cámara de tu teléfono al código',
+    pt: 'Aponte a câmera do celular para o código',
+  },
+  print: { en: 'Print', es: 'Imprimir', pt: 'Imprimir' },
+} satisfies Text;
+
+export function Poster({ profile, url }: { profile: PublicProfile; url: string }): JSX.Element {
+  const t = useText(text);
+  const { qrPath, qrSize } = drawQr(url);
+  return (
+    <Layout title={`${profile.name} · ${t.title}`}>
+      <main class="card stack poster">
+        <Portrait {...profile} />
+        <div>
+          <h2>{profile.name}</h2>
+          <p class="quiet">{profile.specialty}</p>
+        </div>
+        <h1>{t.title}</h1>
+        <svg
+          viewBox={`-4 -4 ${qrSize + 8} ${qrSize + 8}`}
+          role="img"
+          aria-label={url}
+          shape-rendering="crispEdges"
+        >
+          <path d={qrPath} />
+        </svg>
+        <div>
+          <p>{t.scan}</p>
+          <b>{url.replace(/^https?:\/\//, '')}</b>
+          {profile.publicPhone && <p class="quiet">{formatPhone(profile.publicPhone)}</p>}
+        </div>
+        <button type="button" class="button screen-only" data-print hidden>
+          {t.print}
+        </button>
+      </main>
+    </Layout>
+  );
+}

@@ -1,0 +1,130 @@
+import { type Text, translate } from '@careslot/core/language';
+import { slugParams, tokenParams } from '@careslot/core/shapes/booking';
+import { string } from '@careslot/core/shapes/fields';
+import { object } from '@careslot/core/shapes/shape';
+import { findPublicProfile } from '../../features/booking';
+import { currentSlugFor } from '../../features/profile';
+import type { Context } from '../../infra/context';
+import { found } from '../../infra/errors';
+import { type Route, route } from '../../infra/http/route';
+import { pageUrl } from '../../infra/links';
+import { defineSeal } from '../../infra/sealed';
+import { languageFor, page, type View } from '../page';
+import { Message } from '../ui/layout';
+import { toSearch } from '../ui/navigation';
+import { Poster } from './poster';
+import { serveBooking, type Visit } from './serve';
+import { choices, typedForm } from './state';
+
+const preview = defineSeal<string>('preview', 120);
+
+const homeText = {
+  lead: {
+    en: 'Online booking for health professionals. Patients: please use the link that your practice gave you.',
+    es: 'Citas en línea para profesionales de la salud. Si eres paciente, usa el enlace que te dio tu consultorio.',
+    pt: 'Agendamento on-line para profissionais de saúde. Se você é paciente, use o link que o consultório enviou.',
+  },
+  open: {
+    en: 'Open the app for professionals',
+    es: 'Abrir la app para profesionales',
+    pt: 'Abrir o app para profissionais',
+  },
+} satisfies Text;
+
+async function servePublished(
+  ctx: Context,
+  typedSlug: string,
+  visit: Omit<Visit, 'profile'>,
+): Promise<View | string> {
+  const slug = typedSlug.toLowerCase();
+  const profile = await findPublicProfile(ctx, { slug });
+  if (profile) return serveBooking(ctx, { ...visit, profile });
+  return pageUrl(ctx, found(await currentSlugFor(ctx, slug))) + toSearch(visit.query).replace(/\?$/, '');
+}
+
+function subdomainOf({ settings }: Context, hostname: string): string | undefined {
+  const [label, ...domain] = hostname.toLowerCase().split('.');
+  return domain.join('.') === new URL(settings.publicUrl).hostname && label !== 'www' ? label : undefined;
+}
+
+/** Each address shows the page and takes its form. */
+const bookingRoutes = (method?: 'POST'): Route[] => {
+  const shared = { method, query: choices, body: method && typedForm };
+  return [
+    page({
+      ...shared,
+      path: '/:slug',
+      summary: "A professional's booking page",
+      params: slugParams,
+      show: ({ params, query, body, request }, ctx) =>
+        servePublished(ctx, params.slug, { query, typed: body, request }),
+    }),
+    page({
+      ...shared,
+      path: '/',
+      summary: "At a professional's subdomain, their booking page",
+      async show({ query, body, request }, ctx) {
+        const slug = subdomainOf(ctx, request.hostname);
+        if (slug) return servePublished(ctx, slug, { query, typed: body, request });
+        const language = languageFor(request, 'en');
+        const t = translate(homeText, language);
+        return {
+          language,
+          query: {},
+          content: (
+            <Message title="Careslot">
+              <p>{t.lead}</p>
+              <a class="button" href="/app/">
+                {t.open}
+              </a>
+            </Message>
+          ),
+        };
+      },
+    }),
+    page({
+      ...shared,
+      path: '/preview/:token',
+      summary: 'A booking page as it would look, published or not',
+      params: tokenParams,
+      async show({ params, query, body, request }, ctx) {
+        const previewOf = found(preview.open(ctx, params.token));
+        return serveBooking(ctx, {
+          profile: found(await findPublicProfile(ctx, { id: previewOf })),
+          previewOf,
+          query,
+          typed: body,
+          request,
+        });
+      },
+    }),
+  ];
+};
+
+export const routes: Route[] = [
+  ...bookingRoutes(),
+  ...bookingRoutes('POST'),
+  page({
+    path: '/poster/:slug',
+    summary: "A poster with the page's QR code, to print",
+    params: slugParams,
+    async show({ params, request }, ctx) {
+      const profile = found(await findPublicProfile(ctx, params));
+      return {
+        language: languageFor(request, profile.language, false),
+        query: {},
+        content: <Poster profile={profile} url={pageUrl(ctx, profile.slug)} />,
+      };
+    },
+  }),
+  route({
+    method: 'GET',
+    path: '/api/page-preview',
+    summary: 'Get an address that shows the booking page for two hours, published or not',
+    access: 'owner',
+    reply: object({ url: string }),
+    handle: async ({ caller }, ctx) => ({
+      url: `${ctx.settings.publicUrl}/preview/${preview.close(ctx, caller.practice.id)}`,
+    }),
+  }),
+];

@@ -1,0 +1,158 @@
+import type { Language } from '@careslot/core/language';
+import { dateOf } from '@careslot/core/local-date';
+import { type PublicProfile, pageBooking } from '@careslot/core/shapes/booking';
+import { waitlistRequest } from '@careslot/core/shapes/waitlist';
+import type { FastifyRequest } from 'fastify';
+import { bookFromPage, slotTaken } from '../../features/booking';
+import { explainSlots, loadFreshPlace, patientSearch } from '../../features/slots';
+import { joinFromPage } from '../../features/waitlist';
+import type { Context } from '../../infra/context';
+import { invalid, type Refusal } from '../../infra/errors';
+import { refusalFor } from '../../infra/http/refusal-for';
+import { read } from '../../infra/http/register-routes';
+import { linkedId, pageUrl } from '../../infra/links';
+import { formatInstant } from '../../infra/zones';
+import { languageFor, type View } from '../page';
+import { loadMonth, type Month } from '../ui/month';
+import { Confirmation, Joined } from './results';
+import type { Booking, Choices, TypedForm } from './state';
+import { BookingPage } from './steps';
+import { text } from './text';
+
+export interface Visit {
+  profile: PublicProfile;
+  /** The practice, when its owner is looking at a preview. */
+  previewOf?: string;
+  query: Choices;
+  typed?: TypedForm;
+  request: FastifyRequest;
+}
+
+const chosenOrOnly = <T extends { id: string }>(options: T[], id: string | undefined): T | undefined =>
+  options.length === 1 ? options[0] : options.find((option) => option.id === id);
+
+function begin(ctx: Context, { profile, previewOf, query, typed }: Visit): Booking {
+  const service = chosenOrOnly(profile.services, query.service);
+  const location = chosenOrOnly(
+    profile.locations.filter(({ id }) => service?.locationIds.includes(id)),
+    query.location,
+  );
+  const joining = location !== undefined && query.view === 'waitlist';
+  const start =
+    location && !joining && query.start ? formatInstant(new Date(query.start), profile.timezone) : undefined;
+  return {
+    profile,
+    service,
+    location,
+    start,
+    joining,
+    typed,
+    isPreview: previewOf !== undefined,
+    now: ctx.clock.now(),
+    pageUrl: pageUrl(ctx, profile.slug),
+  };
+}
+
+function monthFor(
+  ctx: Context,
+  { profile, previewOf, query }: Visit,
+  booking: Booking,
+  where: { serviceId: string; locationId: string },
+): Promise<Month> {
+  const practice = previewOf ? { id: previewOf } : { slug: profile.slug };
+  return loadMonth(
+    async (span) => {
+      const place = await loadFreshPlace(ctx, { ...where, ...span, practice });
+      return explainSlots(place, patientSearch(place, span, booking.now), booking.now);
+    },
+    profile,
+    booking.now,
+    booking.start ? dateOf(booking.start) : query.date,
+  );
+}
+
+async function submit(
+  ctx: Context,
+  { request, query }: Visit,
+  booking: Booking,
+  typed: TypedForm,
+  language: Language,
+): Promise<Pick<View, 'content' | 'carrying'>> {
+  const { name = '', phone, email, website } = typed;
+  const patient = {
+    name,
+    phone,
+    email,
+    consentWhatsApp: Boolean(typed.consentWhatsApp),
+    consentEmail: Boolean(typed.consentEmail),
+  };
+  const shared = {
+    slug: booking.profile.slug,
+    serviceId: booking.service?.id,
+    locationId: booking.location?.id,
+    patient,
+    language,
+    website,
+  };
+  const getsEmail = patient.consentEmail && Boolean(email?.trim());
+
+  if (booking.joining) {
+    const wish = read(waitlistRequest, {
+      ...shared,
+      from: typed.from,
+      to: typed.to,
+      dayParts: typed.dayParts,
+    });
+    if (!getsEmail && !(patient.consentWhatsApp && phone?.trim()))
+      throw invalid({ consent: text.offersNeedConsent });
+    await joinFromPage(ctx, wish, request.ip);
+    return { content: <Joined {...booking} /> };
+  }
+  const { manageUrl } = await bookFromPage(
+    ctx,
+    read(pageBooking, { ...shared, startAt: booking.start, note: typed.note }),
+    {
+      ip: request.ip,
+      idempotencyKey: typed.key,
+      origin: query.recall && linkedId(ctx, 'recall', query.recall) ? 'recall' : undefined,
+    },
+  );
+  return {
+    carrying: true,
+    content: (
+      <Confirmation booking={booking} manageUrl={manageUrl} emailComing={getsEmail && ctx.mailer.delivers} />
+    ),
+  };
+}
+
+export async function serveBooking(ctx: Context, visit: Visit): Promise<View> {
+  const { profile, query, typed, request } = visit;
+  const booking = begin(ctx, visit);
+  const { service, location, start } = booking;
+  const here = {
+    language: languageFor(request, profile.language),
+    query,
+    framedBy: booking.isPreview ? 'the app' : 'anyone',
+  } as const;
+  let refusal: Refusal | undefined;
+
+  if (typed?.intent && !booking.isPreview && (start || booking.joining)) {
+    try {
+      return { ...here, ...(await submit(ctx, visit, booking, typed, here.language)) };
+    } catch (error) {
+      refusal = refusalFor(error, request);
+    }
+  }
+  // After a failure on our side the form is all that can be shown, and all that must not be lost.
+  if (service && location && !booking.joining && (refusal?.status ?? 0) < 500) {
+    const month = await monthFor(ctx, visit, booking, { serviceId: service.id, locationId: location.id });
+    if (start && !month.slots.includes(start)) refusal = slotTaken(profile);
+    if (!start || refusal?.code === 'slot_taken') Object.assign(booking, { month, start: undefined });
+  }
+  return {
+    ...here,
+    status: typed && refusal?.status,
+    carrying: typed !== undefined,
+    content: <BookingPage {...booking} problem={refusal} />,
+  };
+}

@@ -1,0 +1,89 @@
+import type { Phrase, Text } from '@careslot/core/language';
+import type { Status } from '@careslot/core/status';
+
+const past = { en: 'This appointment has passed', es: 'Esta cita ya pasó', pt: 'Esta consulta já passou' };
+const standing = { en: 'Your appointment', es: 'Tu cita', pt: 'Sua consulta' };
+
+export const titles: Record<Status, Phrase> = {
+  pending: standing,
+  confirmed: standing,
+  cancelled: {
+    en: 'This appointment is cancelled',
+    es: 'Esta cita está cancelada',
+    pt: 'Esta consulta foi cancelada',
+  },
+  completed: past,
+  no_show: past,
+};
+
+export const doneText = {
+  moved: {
+    en: 'Your appointment has been moved.',
+    es: 'Tu cita se cambió.',
+    pt: 'Sua consulta foi remarcada.',
+  },
+  booked: { en: 'The time is yours.', es: 'El horario es tuyo.', pt: 'O horário é seu.' },
+  erasure: {
+    en: 'Your request has gone to the practice. They may have to keep some records by law.',
+    es: 'Enviamos tu solicitud al consultorio. Puede que la ley les obligue a conservar algunos datos.',
+    pt: 'Seu pedido foi enviado ao consultório. A lei pode exigir que alguns dados sejam mantidos.',
+  },
+} satisfies Text;
+
+export const text = {
+  join: { en: 'Join the video call', es: 'Entrar a la videollamada', pt: 'Entrar na chamada de vídeo' },
+  coming: { en: "I'm coming", es: 'Sí asistiré', pt: 'Vou comparecer' },
+  notComing: { en: "I can't come", es: 'No puedo asistir', pt: 'Não posso ir' },
+  saidComing: {
+    en: 'Thank you. The practice knows that you are coming.',
+    es: 'Gracias. El consultorio sabe que asistirás.',
+    pt: 'Obrigado. O consultório sabe que você vai.',
+  },
+  saidNotComing: {
+    en: "The practice knows that you can't come.",
+    es: 'El consultorio ya sabe que no puedes asistir.',
+    pt: 'O consultório já sabe que você não pode ir.',
+  },
+  move: { en: 'Reschedule', es: 'Cambiar horario', pt: 'Remarcar' },
+  cancel: { en: 'Cancel appointment', es: 'Cancelar cita', pt: 'Cancelar consulta' },
+  tooLate: {
+    en: (name: string) => `It is too late to cancel or reschedule online. Please contact ${name}.`,
+    es: (name: string) => `Ya no es posible cancelar o cambiar la cita en línea. Comunícate con ${name}.`,
+    pt: (name: string) => `Não é mais possível cancelar ou remarcar on-line. Fale com ${name}.`,
+  },
+  bookAgain: { en: 'Book another appointment', es: 'Agendar otra cita', pt: 'Marcar outra consulta' },
+  wantEarlier: {
+    en: 'Tell me if an earlier time comes free',
+    es: 'Avisarme si se libera un horario antes',
+    pt: 'Avise-me se vagar um horário antes',
+  },
+  waitingEarlier: {
+    en: 'You are on the list for an earlier time.',
+    es: 'Estás en la lista para un horario más temprano.',
+    pt: 'Você está na lista para um horário mais cedo.',
+  },
+  stopWaiting: { en: 'Leave the list', es: 'Salir de la lista', pt: 'Sair da lista' },
+  erase: {
+    en: 'Ask to delete my data',
+    es: 'Pedir que eliminen mis datos',
+    pt: 'Pedir a exclusão dos meus dados',
+  },
+  eraseHelp: {
+    en: 'The practice will be asked to delete your contact details and your appointments, past and future.',
+    es: 'Pediremos al consultorio que elimine tus datos de contacto y tus citas, pasadas y futuras.',
+    pt: 'Vamos pedir ao consultório que exclua seus contatos e suas consultas, passadas e futuras.',
+  },
+  sendRequest: { en: 'Send the request', es: 'Enviar la solicitud', pt: 'Enviar o pedido' },
+  cancelTitle: { en: 'Cancel this appointment?', es: '¿Cancelar esta cita?', pt: 'Cancelar esta consulta?' },
+  reason: { en: 'Reason (optional)', es: 'Motivo (opcional)', pt: 'Motivo (opcional)' },
+  confirmCancel: { en: 'Yes, cancel it', es: 'Sí, cancelarla', pt: 'Sim, cancelar' },
+  back: { en: 'Back to my appointment', es: 'Volver a mi cita', pt: 'Voltar à minha consulta' },
+  moveTitle: { en: 'Choose a new time', es: 'Elige un nuevo horario', pt: 'Escolha um novo horário' },
+  newTime: { en: 'Move to this time?', es: '¿Cambiar a este horario?', pt: 'Remarcar para este horário?' },
+  confirmMove: { en: 'Yes, move it', es: 'Sí, cambiarla', pt: 'Sim, remarcar' },
+  currently: {
+    en: (when: string) => `It is now on ${when}.`,
+    es: (when: string) => `Ahora es el ${when}.`,
+    pt: (when: string) => `Horário atual: ${when}.`,
+  },
+} satisfies Text;

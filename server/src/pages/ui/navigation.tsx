@@ -1,0 +1,45 @@
+import { type Language, type Text, type Translated, translate } from '@careslot/core/language';
+import { type ComponentChildren, createContext, type JSX } from 'preact';
+import { useContext } from 'preact/hooks';
+
+export type Query = Record<string, string | undefined>;
+
+export interface Whereabouts {
+  language: Language;
+  /** The page's own query, which its links change a part of. */
+  query: Query;
+  /** The form holds typed details. Links then send it along, so that they are neither lost nor put in an address. */
+  carrying?: boolean;
+}
+
+export const Here = createContext<Whereabouts>({ language: 'en', query: {} });
+
+export const FORM_ID = 'details';
+
+export const useLanguage = (): Language => useContext(Here).language;
+
+export const useText = <T extends Text>(text: T): Translated<T> => translate(text, useLanguage());
+
+export const toSearch = (query: Query): string =>
+  `?${new URLSearchParams(Object.entries(query).filter((entry): entry is [string, string] => entry[1] !== undefined))}`;
+
+interface GoProps {
+  to: Query;
+  anchor?: string;
+  class: string;
+  label?: string;
+  current?: boolean;
+  children: ComponentChildren;
+}
+
+/** A link to this page with some choices changed. */
+export function Go({ to, anchor = '', label, current, ...rest }: GoProps): JSX.Element {
+  const { query, carrying } = useContext(Here);
+  const address = toSearch({ ...query, ...to }) + anchor;
+  const shared = { ...rest, 'aria-label': label, 'aria-current': current || undefined };
+  return carrying ? (
+    <button {...shared} type="submit" form={FORM_ID} formAction={address} formNoValidate />
+  ) : (
+    <a {...shared} href={address} rel="nofollow" />
+  );
+}

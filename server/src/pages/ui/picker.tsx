@@ -1,0 +1,148 @@
+import { capitalise, formatDate, zoneCity } from '@careslot/core/date-wording';
+import { dayPartOf, dayParts, dayPartText } from '@careslot/core/day-parts';
+import { dateOf, startOfMonth, timeOf, weeksOfMonth } from '@careslot/core/local-date';
+import type { JSX } from 'preact';
+import { Icon } from './icon';
+import type { Month } from './month';
+import { Go, useLanguage, useText } from './navigation';
+import { emptyMonthText, text } from './text';
+
+/** With no more times than this, they are all in view and none needs suggesting. */
+const FEW_TIMES = 6;
+const MAX_SUGGESTED = 3;
+
+function Calendar({ date, slots, previous, next }: Month): JSX.Element {
+  const language = useLanguage();
+  const t = useText(text);
+  const free = new Set(slots.map(dateOf));
+  const weeks = weeksOfMonth(date);
+  const step = (to: string | undefined, icon: 'previous' | 'next', label: string) =>
+    to ? (
+      <Go class="step" to={{ date: to, start: undefined }} label={label}>
+        <Icon name={icon} />
+      </Go>
+    ) : (
+      <span class="step" />
+    );
+  const cell = (day: string) =>
+    free.has(day) ? (
+      <Go
+        class="day"
+        to={{ date: day, start: undefined }}
+        anchor="#times"
+        label={formatDate(day, language)}
+        current={day === date}
+      >
+        {Number(day.slice(8))}
+      </Go>
+    ) : (
+      startOfMonth(day) === startOfMonth(date) && Number(day.slice(8))
+    );
+  return (
+    <div>
+      <div class="month">
+        {step(previous, 'previous', t.previousMonth)}
+        <h3 id="month">{capitalise(formatDate(date, language, 'monthYear'))}</h3>
+        {step(next, 'next', t.nextMonth)}
+      </div>
+      <table aria-labelledby="month">
+        <thead>
+          <tr>
+            {weeks[0]?.map((day) => (
+              <th key={day} scope="col">
+                {formatDate(day, language, 'weekdayShort')}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {weeks.map((week) => (
+            <tr key={week[0]}>
+              {week.map((day) => (
+                <td key={day}>{cell(day)}</td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}
+
+const TimeList = ({
+  title,
+  starts,
+  best,
+}: {
+  title?: string;
+  starts: string[];
+  best?: boolean;
+}): JSX.Element | null =>
+  starts.length === 0 ? null : (
+    <div class={best ? 'stack tight best' : 'stack tight'}>
+      {title && <p class="quiet">{title}</p>}
+      <ul class="times">
+        {starts.map((start) => (
+          <li key={start}>
+            <Go class="time" to={{ date: dateOf(start), start }}>
+              {timeOf(start)}
+              <small data-at={start} />
+            </Go>
+          </li>
+        ))}
+      </ul>
+    </div>
+  );
+
+function Times({ date, slots, suggested, timezone }: Month): JSX.Element {
+  const language = useLanguage();
+  const t = useText(text);
+  const onDay = (start: string): boolean => dateOf(start) === date;
+  const starts = slots.filter(onDay);
+  return (
+    <div class="stack" id="times">
+      <div>
+        <h3>{capitalise(formatDate(date, language))}</h3>
+        <p class="quiet">
+          {t.zone(zoneCity(timezone))} <span data-zone={t.ownZone} />
+        </p>
+      </div>
+      {starts.length <= FEW_TIMES ? (
+        <TimeList starts={starts} />
+      ) : (
+        <>
+          <TimeList best title={t.suggested} starts={suggested.filter(onDay).slice(0, MAX_SUGGESTED)} />
+          {dayParts.map((part) => (
+            <TimeList
+              key={part}
+              title={dayPartText[part][language]}
+              starts={starts.filter((start) => dayPartOf(start) === part)}
+            />
+          ))}
+        </>
+      )}
+    </div>
+  );
+}
+
+export function Picker(month: Month): JSX.Element {
+  const language = useLanguage();
+  const t = useText(text);
+  return (
+    <div class="picker">
+      <Calendar {...month} />
+      {month.reason ? (
+        <div class="stack tight">
+          <p class="notice warning">{emptyMonthText[month.reason][language]}</p>
+          {month.nextFree && (
+            <Go class="button" to={{ date: month.nextFree }}>
+              {t.nextFree(formatDate(month.nextFree, language, 'short'))}
+            </Go>
+          )}
+        </div>
+      ) : (
+        <Times {...month} />
+      )}
+    </div>
+  );
+}

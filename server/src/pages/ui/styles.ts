@@ -1,0 +1,97 @@
+import { type Palette, palettes, radius } from '@careslot/core/tokens';
+
+const variables = (palette: Palette): string =>
+  Object.entries(palette)
+    .map(([name, colour]) => `--${name}:${colour}`)
+    .join(';');
+
+export const styles = /* css */ `
+:root { ${variables(palettes.light)}; color-scheme: light dark; }
+@media screen and (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)}; } }
+* { box-sizing: border-box; margin: 0; }
+body { background: var(--ground); color: var(--ink); overflow-wrap: anywhere; -webkit-text-size-adjust: 100%;
+  font: 1.0625rem/1.45 system-ui, -apple-system, "Segoe UI", Roboto, Inter, sans-serif; }
+h1 { font-size: 1.5rem; line-height: 1.2; letter-spacing: -.02em; font-weight: 600; }
+h2 { font-size: 1.25rem; line-height: 1.25; letter-spacing: -.01em; font-weight: 600; }
+h3, label, legend, b { font-size: 1rem; font-weight: 600; }
+a { color: var(--accent); }
+ul { list-style: none; padding: 0; }
+fieldset { border: 0; padding: 0; min-width: 0; }
+button, input, textarea { font: inherit; color: inherit; }
+button { border: 0; padding: 0; background: none; text-align: inherit; cursor: pointer; }
+:focus-visible { outline: 3px solid var(--accent); outline-offset: 2px; }
+svg { flex: none; }
+[hidden] { display: none !important; }
+.quiet { color: var(--inkSoft); font-size: .9375rem; }
+.lines { white-space: pre-line; }
+.stack { display: grid; gap: 20px; grid-template-columns: minmax(0, 1fr); align-content: start; }
+.tight { gap: 8px; }
+.page { max-width: 36rem; margin: 0 auto; padding: 24px 16px; }
+.card { background: var(--surface); border: 1px solid var(--line); border-radius: ${radius.lg}px; padding: 20px; }
+.who { display: flex; gap: 16px; align-items: center; }
+.portrait { width: 72px; height: 72px; flex: none; border-radius: 50%; display: grid; place-items: center;
+  background: var(--accentSoft); color: var(--accent); font-size: 1.5rem; font-weight: 600; }
+.about { padding: 0 4px; }
+footer { display: flex; flex-wrap: wrap; gap: 0 20px; justify-content: center; font-size: .9375rem; }
+.link { display: inline-flex; align-items: center; gap: 8px; min-height: 44px; color: var(--accent); font-weight: 500;
+  text-decoration: underline; text-underline-offset: 3px; flex: none; }
+.link[aria-current=true] { color: var(--inkSoft); text-decoration: none; }
+.choice { display: flex; align-items: center; gap: 12px; width: 100%; padding: 14px 16px; color: inherit; text-decoration: none;
+  border: 1px solid var(--line); border-radius: ${radius.md}px; }
+.choice svg { color: var(--accent); }
+.choice:hover, .time:hover, .plain:hover { border-color: var(--accent); background: var(--accentSoft); }
+.grow { flex: 1; display: grid; min-width: 0; }
+.amount { white-space: nowrap; font-variant-numeric: tabular-nums; }
+.facts > li { display: flex; align-items: center; gap: 12px; padding: 10px 0; border-bottom: 1px solid var(--line); }
+.facts > li:first-child { padding-top: 0; }
+.facts > li > svg { color: var(--accent); }
+.picker { display: grid; gap: 24px; align-items: start; }
+.month { display: flex; align-items: center; justify-content: space-between; }
+.step { width: 44px; height: 44px; display: grid; place-items: center; border-radius: 50%; color: var(--accent); }
+.step:hover { background: var(--accentSoft); }
+table { width: 100%; table-layout: fixed; border-spacing: 0; text-align: center; font-variant-numeric: tabular-nums; }
+th { color: var(--inkSoft); font-size: .8125rem; font-weight: 500; padding: 6px 0; }
+td { height: 48px; padding: 0; color: var(--inkSoft); font-size: 1rem; }
+.day { width: 44px; max-width: 100%; height: 44px; margin: auto; display: grid; place-items: center; border-radius: 50%;
+  background: var(--accentSoft); color: var(--accent); font-weight: 600; text-decoration: none; }
+.day:hover, .day[aria-current=true] { background: var(--accent); color: var(--onAccent); }
+.times { display: grid; gap: 8px; grid-template-columns: repeat(auto-fill, minmax(5.25rem, 1fr)); }
+.time { width: 100%; min-height: 52px; display: grid; place-content: center; text-align: center; line-height: 1.2;
+  border: 1px solid var(--line); border-radius: ${radius.md}px; color: var(--accent); font-weight: 600; text-decoration: none;
+  font-variant-numeric: tabular-nums; }
+.best .time { background: var(--accentSoft); border-color: transparent; }
+.time small { color: var(--inkSoft); font-size: .75rem; font-weight: 400; }
+.button { min-height: 52px; width: 100%; padding: 12px 20px; display: flex; gap: 8px; align-items: center; justify-content: center;
+  border: 1px solid transparent; border-radius: ${radius.md}px; background: var(--accent); color: var(--onAccent);
+  font-weight: 600; text-align: center; text-decoration: none; }
+.button:active, .choice:active, .time:active { opacity: .75; }
+.plain { background: none; color: var(--accent); border-color: var(--line); }
+.danger { background: var(--danger); color: var(--surface); }
+.pair { display: grid; gap: 8px; grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr)); }
+.field { display: grid; gap: 4px; align-content: start; }
+.field input, textarea { width: 100%; min-width: 0; min-height: 50px; padding: 10px 14px; background: var(--surface);
+  border: 1px solid var(--fieldLine); border-radius: ${radius.md}px; }
+.field [aria-invalid=true] { border: 2px solid var(--danger); }
+.problem { color: var(--danger); font-size: .9375rem; font-weight: 500; }
+.tick { display: flex; gap: 12px; align-items: center; min-height: 44px; font-weight: 400; }
+.tick input { width: 24px; height: 24px; flex: none; accent-color: var(--accent); }
+.notice { padding: 14px 16px; border-radius: ${radius.md}px; background: var(--accentSoft); font-size: 1rem; }
+.notice.error { background: var(--dangerSoft); }
+.notice.error a, .notice.error b { color: var(--danger); }
+.notice.warning { background: var(--warningSoft); }
+.seal { width: 56px; height: 56px; display: grid; place-items: center; border-radius: 50%; background: var(--accent); color: var(--onAccent); }
+.poster { text-align: center; justify-items: center; padding: 40px 24px; }
+.poster h1 { font-size: 2.25rem; }
+.poster > svg { width: min(100%, 20rem); background: #fff; }
+@media (min-width: 60rem) {
+  .wide { max-width: 68rem; padding: 56px 32px; gap: 24px 48px; grid-template-columns: 17rem minmax(0, 1fr); grid-template-rows: auto 1fr; }
+  .wide .who { flex-direction: column; align-items: start; }
+  .wide .portrait { width: 112px; height: 112px; font-size: 2.25rem; }
+  .wide main { grid-area: 1 / 2 / 3; align-self: start; }
+  .wide footer { grid-column: 1 / 3; }
+  .card { padding: 28px; }
+  .about { padding: 0; }
+  .wide .picker { grid-template-columns: 20rem minmax(0, 1fr); gap: 32px; }
+}
+@media print { body { background: none; } .card { border: 0; } .screen-only { display: none; } }
+`.replace(/\s*\n\s*/g, ' ');

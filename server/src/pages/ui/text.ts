@@ -1,0 +1,77 @@
+import type { Phrase, Text } from '@careslot/core/language';
+import type { EmptyReason } from '@careslot/core/shapes/slots';
+
+export const text = {
+  online: { en: 'Online', es: 'En línea', pt: 'On-line' },
+  change: { en: 'Change', es: 'Cambiar', pt: 'Alterar' },
+  yourTime: { en: 'Your time:', es: 'Tu hora:', pt: 'Seu horário:' },
+  previousMonth: { en: 'Previous month', es: 'Mes anterior', pt: 'Mês anterior' },
+  nextMonth: { en: 'Next month', es: 'Mes siguiente', pt: 'Próximo mês' },
+  suggested: { en: 'Suggested', es: 'Sugeridos', pt: 'Sugeridos' },
+  zone: {
+    en: (city: string) => `Times are in ${city} time.`,
+    es: (city: string) => `Horarios en hora de ${city}.`,
+    pt: (city: string) => `Horários de ${city}.`,
+  },
+  ownZone: {
+    en: 'Your own time is under each',
+    es: 'Debajo aparece tu hora',
+    pt: 'Abaixo aparece o seu horário',
+  },
+  nextFree: {
+    en: (date: string) => `Next free day: ${date}`,
+    es: (date: string) => `Próximo día libre: ${date}`,
+    pt: (date: string) => `Próximo dia livre: ${date}`,
+  },
+  call: {
+    en: (phone: string) => `Call ${phone}`,
+    es: (phone: string) => `Llamar al ${phone}`,
+    pt: (phone: string) => `Ligar para ${phone}`,
+  },
+  checkDetails: { en: 'Please check your details', es: 'Revisa tus datos', pt: 'Confira seus dados' },
+  notFound: {
+    en: 'This page is not available',
+    es: 'Esta página no está disponible',
+    pt: 'Esta página não está disponível',
+  },
+  notFoundHelp: {
+    en: 'The link may be incomplete or may have expired. Please ask the practice for a new one.',
+    es: 'Puede que el enlace esté incompleto o haya caducado. Pide uno nuevo al consultorio.',
+    pt: 'O link pode estar incompleto ou ter expirado. Peça um novo ao consultório.',
+  },
+  failed: { en: 'That did not work', es: 'No se pudo completar', pt: 'Não foi possível concluir' },
+} satisfies Text;
+
+const full = {
+  en: 'This month is fully booked.',
+  es: 'Este mes ya no tiene horarios libres.',
+  pt: 'Este mês já está lotado.',
+};
+const closed = {
+  en: 'There are no hours for online booking this month.',
+  es: 'Este mes no hay horarios para reservar en línea.',
+  pt: 'Neste mês não há horários para agendar on-line.',
+};
+const over = {
+  en: 'There are no more times this month.',
+  es: 'Ya no quedan horarios este mes.',
+  pt: 'Não há mais horários neste mês.',
+};
+
+/** A patient is told why, but nothing about the professional's private time. */
+export const emptyMonthText: Record<EmptyReason, Phrase> = {
+  past: over,
+  notice: over,
+  beyond_horizon: {
+    en: 'Booking for this month has not opened yet.',
+    es: 'La agenda de este mes aún no está abierta.',
+    pt: 'A agenda deste mês ainda não abriu.',
+  },
+  closed,
+  too_short: closed,
+  time_off: closed,
+  booked: full,
+  calendar: full,
+  travel: full,
+  untidy: full,
+};

@@ -1,0 +1,41 @@
+import type { DeliveryError } from './delivery-error';
+
+export interface Template {
+  name: string;
+  language: string;
+  category: 'UTILITY' | 'MARKETING';
+  /** With `{{1}}` and so on, and an example of each. */
+  body: string;
+  examples: string[];
+  replies: string[];
+  /** Each message adds its own ending to `baseUrl`. */
+  link: { label: string; baseUrl: string };
+}
+
+export interface TemplateMessage {
+  to: string;
+  name: string;
+  language: string;
+  parameters: string[];
+  /** What each reply button sends back. */
+  payloads: string[];
+  linkEnding: string;
+  /** Comes back with the message's statuses. */
+  reference: string;
+}
+
+export type Incoming =
+  | { type: 'failure'; reference: string; error: DeliveryError }
+  | { type: 'message'; id: string; from: string; text?: string; payload?: string; repliesTo?: string }
+  | { type: 'templates_changed' };
+
+/** Every call throws a `DeliveryError` when it fails. */
+export interface WhatsApp {
+  sendTemplate(message: TemplateMessage): Promise<{ id: string; waId: string }>;
+  /** Works only as an answer to something that the recipient just sent. */
+  sendText(waId: string, text: string): Promise<void>;
+  submitTemplate(template: Template): Promise<void>;
+  listTemplates(): Promise<{ name: string; language: string; status: string }[]>;
+  /** Null when the signature is wrong. */
+  readWebhook(body: Buffer, signature: string): Incoming[] | null;
+}
