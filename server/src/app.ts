@@ -4,6 +4,7 @@ import { alerts } from './features/alerts';
 import { appointments } from './features/appointments';
 import { audit } from './features/audit';
 import { availability } from './features/availability';
+import { backup } from './features/backup';
 import { booking } from './features/booking';
 import { busyTimes, calendar } from './features/calendar';
 import { duplicates } from './features/duplicates';
@@ -12,6 +13,7 @@ import { dataExport } from './features/export';
 import { patientImport } from './features/import';
 import { locations } from './features/locations';
 import { messages } from './features/messages';
+import { operations } from './features/operations';
 import { patients } from './features/patients';
 import { profile } from './features/profile';
 import { recall } from './features/recall';
@@ -22,11 +24,13 @@ import { staff } from './features/staff';
 import { stats } from './features/stats';
 import { stream } from './features/stream';
 import { waitlist } from './features/waitlist';
+import { webApp } from './features/web-app';
 import { whatsApp } from './features/whatsapp';
 import type { Context, Deps, Feature } from './infra/context';
 import { openEventHub } from './infra/events';
 import { createServer } from './infra/http/create-server';
 import { describeApi } from './infra/http/openapi';
+import { registerRoutes } from './infra/http/register-routes';
 import { type Route, route } from './infra/http/route';
 import { createKeys } from './infra/keys';
 import { oauthCallback } from './infra/oauth';
@@ -60,6 +64,9 @@ const features: Feature[] = [
   patientImport,
   dataExport,
   pages,
+  backup,
+  operations,
+  webApp,
 ];
 
 let apiDocument: string | undefined;
@@ -94,7 +101,9 @@ export async function buildApp(deps: Deps): Promise<App> {
       for (const { listeners } of features) await listeners?.[topic]?.(ctx, tx, change);
     },
   };
-  const server = await createServer(ctx, routes, refusalPage);
+  const server = await createServer(ctx, refusalPage);
+  for (const feature of features) await feature.extend?.(server, ctx);
+  registerRoutes(server, ctx, routes);
   server.addHook('preClose', async () => ctx.events.interruptAll());
 
   for (const feature of features) feature.start?.(ctx);

@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { Calendar } from '../ports/calendar';
 import type { Clock } from '../ports/clock';
@@ -28,6 +29,8 @@ export interface Deps extends Adapters {
   jobs: Jobs;
   log: Logger;
   clock: Clock;
+  /** The folder of the built web app. */
+  webRoot: string;
 }
 
 /** The kinds of change that features can listen to. The feature that announces one adds it to this interface. */
@@ -60,6 +63,8 @@ export interface Context extends Deps {
 export interface Feature {
   routes?: Route[];
   listeners?: { [Topic in keyof Topics]?: Listener<Topic> };
+  /** Adds hooks or plugins to the HTTP server. */
+  extend?(server: FastifyInstance, ctx: Context): Promise<void>;
   /** Declares its jobs and sweepers. */
   start?(ctx: Context): void;
   /** Run every hour, to remove what has expired. */

@@ -19,7 +19,7 @@ export async function prepareSnapshot(): Promise<void> {
   if (existsSync(snapshot)) return;
   const pglite = await startPglite({});
   const database = databaseOn(pglite);
-  await migrate(database);
+  await database.db.transaction().execute(migrate);
   const jobs = createJobs(database, log);
   await jobs.start();
   await jobs.stop();
@@ -45,7 +45,7 @@ export async function createPostgresDatabase(serverUrl: string): Promise<string>
 export async function openTestDatabase(): Promise<Database> {
   if (process.env.TEST_DATABASE_URL) {
     const database = await connectPostgres(await createPostgresDatabase(process.env.TEST_DATABASE_URL), log);
-    await migrate(database);
+    await database.db.transaction().execute(migrate);
     return database;
   }
   await prepareSnapshot();

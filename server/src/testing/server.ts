@@ -1,6 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { chooseAdapters } from '../adapters';
@@ -14,6 +15,8 @@ import { type Client, createClient } from './client';
 import { createTestClock, TEST_NOW, type TestClock } from './clock';
 import { openTestDatabase } from './database';
 import { freePort } from './free-port';
+
+const webRoot = fileURLToPath(new URL('../../../dist/app', import.meta.url));
 
 export interface LoggedMail {
   to: string;
@@ -76,7 +79,7 @@ export async function startTestServer({ env, shared }: ServerOptions = {}): Prom
   const { database, clock } = shared ?? { database: await openTestDatabase(), clock: createTestClock() };
   const jobs = createJobs(database, log);
   const adapters = await chooseAdapters({ settings, db: database.db, clock, print: () => {} });
-  const { server, ctx } = await buildApp({ settings, database, jobs, log, clock, ...adapters });
+  const { server, ctx } = await buildApp({ settings, database, jobs, log, clock, webRoot, ...adapters });
   checkReplies(server);
   await jobs.start();
   await server.listen({ host: settings.host, port: settings.port });

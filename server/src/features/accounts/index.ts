@@ -6,7 +6,9 @@ import { googleRoutes } from './google-routes';
 import { forgetExpiredSessions } from './sessions';
 
 export { closeAccount, deleteAccount } from './close-account';
+export { hashPassword } from './passwords';
 export { requireProof } from './proof';
+export { createAccount } from './sign-up';
 
 export const accounts: Feature = {
   routes: [...entryRoutes, ...accountRoutes, ...googleRoutes],

@@ -9,10 +9,9 @@ export interface Database {
   db: Db;
   /** `onReconnect` means that notifications may have been missed. */
   listen(channel: string, onMessage: (payload: string) => void, onReconnect: () => void): Promise<void>;
-  /** Runs several statements as one transaction. */
-  runScript(script: string): Promise<void>;
-  /** Runs work while no other node does. */
-  exclusively<T>(work: () => Promise<T>): Promise<T>;
+  isEmbedded: boolean;
+  /** False while its disk is too full to write to safely. */
+  hasRoom(): boolean;
   jobOptions: ConstructorOptions;
   close(): Promise<void>;
 }

@@ -1,23 +1,33 @@
 import { sql } from 'kysely';
 import { StartError } from '../start-error';
-import type { Database, Db } from './database';
+import type { Db, Tx } from './database';
 import { migrations } from './migrations';
+
+const MIGRATION_LOCK = 20_270_106;
 
 export async function appliedMigrations(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`select name from migrations order by name`.execute(db);
   return rows.map(({ name }) => name);
 }
 
-/** Applies what is missing, up to and including `last` when given. Nodes that start together take turns. */
-export const migrate = (database: Database, last?: string): Promise<void> =>
-  database.exclusively(async () => {
-    await database.runScript('create table if not exists migrations (name text primary key)');
-    const applied = await appliedMigrations(database.db);
-    const unknown = applied.find((name) => !(name in migrations));
-    if (unknown)
-      throw new StartError(`The database is from a newer Careslot (it has ${unknown}). Upgrade Careslot.`);
-    for (const [name, script] of Object.entries(migrations).sort()) {
-      if (applied.includes(name) || (last !== undefined && name > last)) continue;
-      await database.runScript(`${script}; insert into migrations values ('${name}')`);
-    }
-  });
+export function requireKnown(names: string[]): void {
+  const unknown = names.find((name) => !(name in migrations));
+  if (unknown)
+    throw new StartError(
+      `The data is from a newer Careslot (it has the migration ${unknown}). Upgrade Careslot.`,
+    );
+}
+
+/** Applies what is missing, or only the named migrations. Nodes that start together take turns. */
+export async function migrate(tx: Tx, only?: string[]): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(tx);
+  await sql`create table if not exists migrations (name text primary key)`.execute(tx);
+  const applied = await appliedMigrations(tx);
+  requireKnown(applied);
+  for (const [name, script] of Object.entries(migrations).sort()) {
+    if (applied.includes(name) || (only && !only.includes(name))) continue;
+    // A block runs its many statements as one, which is all that a driver takes at a time.
+    await sql.raw(`do $block$ begin execute $script$${script}$script$; end $block$`).execute(tx);
+    await sql`insert into migrations values (${name})`.execute(tx);
+  }
+}

@@ -6,16 +6,12 @@ import { migrate } from './migrate';
 type Where = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
 /** The one place that knows which database is in use. Only the driver that is needed gets loaded. */
-export async function connectDatabase({ databaseUrl, dataDir }: Where, log: Logger): Promise<Database> {
-  return databaseUrl
-    ? (await import('./postgres')).connectPostgres(databaseUrl, log)
-    : (await import('./embedded/open')).openEmbedded(dataDir, log);
-}
-
-export async function openDatabase(where: Where, log: Logger): Promise<Database> {
-  const database = await connectDatabase(where, log);
+export async function openDatabase({ databaseUrl, dataDir }: Where, log: Logger): Promise<Database> {
+  const database = databaseUrl
+    ? await (await import('./postgres')).connectPostgres(databaseUrl, log)
+    : await (await import('./embedded/open')).openEmbedded(dataDir, log);
   try {
-    await migrate(database);
+    await database.db.transaction().execute(migrate);
     return database;
   } catch (error) {
     await database.close();

@@ -7,7 +7,6 @@ import { createListener } from './postgres-listener';
 
 const MAX_PREPARED = 500;
 const MAX_PREPARED_VALUES = 100;
-const MIGRATION_LOCK = 20_270_106;
 
 const statementNames = new Map<string, string>();
 
@@ -63,17 +62,9 @@ export async function connectPostgres(connectionString: string, log: Logger): Pr
   return {
     db: createDb(new PostgresDialect({ pool })),
     listen: listener.listen,
-    runScript: async (script) => void (await pool.query(script)),
-    async exclusively(work) {
-      const client = await pool.connect();
-      try {
-        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-        return await work();
-      } finally {
-        // Closing the connection releases the lock.
-        client.release(true);
-      }
-    },
+    isEmbedded: false,
+    // The server watches its own disk, and says so in its errors.
+    hasRoom: () => true,
     jobOptions: { connectionString, connectionTimeoutMillis: 5000, max: 3 },
     async close() {
       await listener.close();

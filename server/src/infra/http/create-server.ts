@@ -13,8 +13,7 @@ import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { isLoopback, networkOf } from '../throttle';
 import { refusalFor } from './refusal-for';
-import { languageOf, registerRoutes } from './register-routes';
-import type { Route } from './route';
+import { languageOf } from './register-routes';
 
 const MAX_JSON_BYTES = 100_000;
 const REQUESTS_PER_MINUTE = 1200;
@@ -26,11 +25,7 @@ function wantsPage(request: FastifyRequest): boolean {
   return (definition ? definition.produces : request.headers.accept)?.startsWith('text/html') ?? false;
 }
 
-export async function createServer(
-  ctx: Context,
-  routes: Route[],
-  refusalPage: RefusalPage,
-): Promise<FastifyInstance> {
+export async function createServer(ctx: Context, refusalPage: RefusalPage): Promise<FastifyInstance> {
   function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const refusal = refusalFor(error, request);
     if (wantsPage(request)) reply.send(refusalPage(ctx, refusal, request, reply));
@@ -79,6 +74,5 @@ export async function createServer(
   await server.register(compress, { encodings: ['br', 'gzip'], threshold: 4096, globalDecompression: false });
   await server.register(sse);
 
-  registerRoutes(server, ctx, routes);
   return server;
 }

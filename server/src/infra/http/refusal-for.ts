@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { isOutage } from '../database/outage';
 import { Refusal } from '../errors';
 
 const unreadableBody = {
@@ -16,5 +17,5 @@ export function refusalFor(error: unknown, request: FastifyRequest): Refusal {
   if (statusCode === 429) return new Refusal('rate_limited');
   if (statusCode < 500) return new Refusal('invalid', unreadableBody);
   request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  return new Refusal('internal');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'internal');
 }

@@ -50,7 +50,7 @@ create table audit (
 );
 create index on audit (patient_id, at);
 
-create function refuse_audit_change() returns trigger language plpgsql as $$
+create or replace function refuse_audit_change() returns trigger language plpgsql as $$
 begin
   if tg_op = 'DELETE' and not exists (select from professionals where id = old.professional_id) then
     return old;

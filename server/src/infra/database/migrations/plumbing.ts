@@ -11,6 +11,11 @@ create table events (
 );
 create index on events (appointment_id);
 
+create table secret_check (
+  only_row boolean primary key default true check (only_row),
+  fingerprint text not null
+);
+
 create table throttles (
   key text primary key,
   count integer not null,

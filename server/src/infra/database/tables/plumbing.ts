@@ -9,6 +9,7 @@ export interface PlumbingTables {
     data: JSONColumnType<LiveEvent>;
     at: Date;
   };
+  secretCheck: { fingerprint: string };
   throttles: { key: string; count: number; expiresAt: Date };
   outbox: {
     id: Generated<number>;
