@@ -1,0 +1,45 @@
+import { type LocalDate, MINUTE_MS } from '@careslot/core/local-date';
+import type { Location } from '@careslot/core/shapes/location';
+import type { Profile } from '@careslot/core/shapes/profile';
+import type { Service } from '@careslot/core/shapes/service';
+import { createContext, useContext, useEffect, useReducer } from 'react';
+import { type Loaded, useGet } from './queries';
+
+/** What nearly every screen needs to know about the open practice. */
+export const Practice = createContext<{ profile: Profile; fetchedAt: number } | null>(null);
+
+function usePractice(): { profile: Profile; fetchedAt: number } {
+  const practice = useContext(Practice);
+  if (!practice) throw new Error('No practice is open');
+  return practice;
+}
+
+export const useProfile = (): Profile => usePractice().profile;
+
+export const useIsOwner = (): boolean => useProfile().role === 'owner';
+
+const everything = { query: { limit: 500 } };
+
+export const useServices = (): Loaded<{ items: Service[] }> => useGet('/api/services', everything);
+
+export const useLocations = (): Loaded<{ items: Location[] }> => useGet('/api/locations', everything);
+
+export interface Now {
+  nowMs: number;
+  today: LocalDate;
+  /** `HH:mm` */
+  time: string;
+}
+
+/** The server's time on the professional's clock, run forward since it was told. The phone's zone plays no part. */
+export function useNow(): Now {
+  const { profile, fetchedAt } = usePractice();
+  const [, tick] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, MINUTE_MS / 2);
+    return () => clearInterval(timer);
+  }, []);
+  const elapsedMs = Math.max(0, Date.now() - fetchedAt);
+  const wall = new Date(Date.parse(`${profile.now.slice(0, 19)}Z`) + elapsedMs).toISOString();
+  return { nowMs: Date.parse(profile.now) + elapsedMs, today: wall.slice(0, 10), time: wall.slice(11, 16) };
+}

@@ -1,0 +1,51 @@
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+type ById = { id: string };
+type MaybeById = Partial<ById> | undefined;
+
+/** Every screen, with its parameters. These show in the address bar, so they are ids and dates only. */
+export type Routes = {
+  Dashboard: undefined;
+  Tomorrow: undefined;
+  Alerts: undefined;
+  Appointments: { date?: string } | undefined;
+  Appointment: ById;
+  Book: { patientId?: string; date?: string; time?: string; locationId?: string } | undefined;
+  EditAppointment: ById;
+  Reschedule: ById;
+  Patients: undefined;
+  Patient: ById;
+  EditPatient: MaybeById;
+  Duplicates: undefined;
+  Import: undefined;
+  Waitlist: { tab?: 'waiting' | 'due' } | undefined;
+  AddToWaitlist: undefined;
+  Services: undefined;
+  EditService: MaybeById;
+  Locations: undefined;
+  EditLocation: MaybeById;
+  Availability: undefined;
+  WeeklyHours: ById;
+  DateHours: ById & { date?: string };
+  AddTimeOff: { date?: string; start?: string; end?: string } | undefined;
+  BookingRules: undefined;
+  BookingPage: undefined;
+  EditProfile: undefined;
+  Integrations: undefined;
+  BackFromGoogle: { flow: string; state: string; code?: string };
+  Settings: undefined;
+  Reminders: undefined;
+  Staff: undefined;
+  Audit: { patientId?: string } | undefined;
+  Password: undefined;
+  TwoStep: undefined;
+  DeleteAccount: undefined;
+};
+
+export type Go = NativeStackNavigationProp<Routes>;
+
+export const useGo = (): Go => useNavigation<Go>();
+
+export const useParams = <Name extends keyof Routes>(): NonNullable<Routes[Name]> =>
+  (useRoute<RouteProp<Routes, Name>>().params ?? {}) as NonNullable<Routes[Name]>;

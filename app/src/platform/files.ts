@@ -1,0 +1,53 @@
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { launchImageLibrary } from 'react-native-image-picker';
+import Share from 'react-native-share';
+import type { Files } from './types';
+
+const readFile = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+const toDataUrl = (content: Blob): Promise<string> =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(content);
+  });
+
+export const files: Files = {
+  async pickPhoto() {
+    // Resizing also turns HEIC, which the server can't read, into JPEG.
+    const { assets } = await launchImageLibrary({
+      mediaType: 'photo',
+      maxWidth: 1600,
+      maxHeight: 1600,
+      assetRepresentationMode: 'compatible',
+    });
+    const uri = assets?.[0]?.uri;
+    return uri ? readFile(uri) : null;
+  },
+  async pickFile() {
+    try {
+      const [{ uri, name }] = await pick();
+      const [copy] = await keepLocalCopy({
+        files: [{ uri, fileName: 'import' }],
+        destination: 'cachesDirectory',
+      });
+      if (copy.status === 'error') throw new Error(copy.copyError);
+      return { name: name ?? '', content: await readFile(copy.localUri) };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      throw error;
+    }
+  },
+  async save(filename, content) {
+    await Share.open({
+      filename,
+      url: await toDataUrl(content),
+      failOnCancel: false,
+      useInternalStorage: true,
+    });
+  },
+  // The system's share sheet offers printing.
+  print: (name, html) =>
+    files.save(`${name}.html`, new Blob([html], { type: 'text/html', lastModified: Date.now() })),
+};

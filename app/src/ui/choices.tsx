@@ -1,0 +1,170 @@
+import { radius, space, touchTarget } from '@careslot/core/tokens';
+import type { JSX } from 'react';
+import { View } from 'react-native';
+import { Touch } from './button';
+import { Inline, Stack } from './layout';
+import { Icon, Quiet, Text } from './text';
+import { useColours } from './theme';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+interface PillProps {
+  label: string;
+  selected: boolean;
+  /** Draws the eye to it while it is not selected. */
+  tinted?: boolean;
+  role?: 'radio' | 'checkbox';
+  onPress(): unknown;
+}
+
+export function Pill({ label, selected, tinted, role = 'radio', onPress }: PillProps): JSX.Element {
+  const { accent, accentSoft, line, surface } = useColours();
+  const resting = tinted ? accentSoft : surface;
+  return (
+    <Touch
+      role={role}
+      aria-checked={selected}
+      onPress={onPress}
+      style={{
+        minHeight: touchTarget,
+        minWidth: touchTarget,
+        paddingHorizontal: space.md,
+        justifyContent: 'center',
+        borderRadius: radius.md,
+        borderWidth: 1,
+        borderColor: selected ? accent : line,
+        backgroundColor: selected ? accent : resting,
+      }}
+    >
+      <Text variant="label" colour={selected ? 'onAccent' : 'ink'} centred figures>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+/** Any number of a few options. */
+export function Pills<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: {
+  label: string;
+  options: Option<Value>[];
+  value: Value[];
+  onChange(value: Value[]): unknown;
+}): JSX.Element {
+  const toggled = (one: Value): Value[] =>
+    value.includes(one) ? value.filter((other) => other !== one) : [...value, one];
+  return (
+    <Inline wrap role="group" aria-label={label}>
+      {options.map((option) => (
+        <Pill
+          key={option.label}
+          role="checkbox"
+          label={option.label}
+          selected={value.includes(option.value)}
+          onPress={() => onChange(toggled(option.value))}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+/** One of two or three options. */
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: Value): unknown;
+}): JSX.Element {
+  const { sunken, surface, line } = useColours();
+  return (
+    <Inline
+      gap="none"
+      role="radiogroup"
+      aria-label={label}
+      style={{ backgroundColor: sunken, borderRadius: radius.md, alignItems: 'stretch' }}
+    >
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touch
+            key={option.label}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={[
+              {
+                flexGrow: 1,
+                flexShrink: 1,
+                minHeight: touchTarget,
+                paddingHorizontal: space.md,
+                justifyContent: 'center',
+                borderRadius: radius.md,
+                borderWidth: 1,
+                borderColor: sunken,
+              },
+              selected && { backgroundColor: surface, borderColor: line },
+            ]}
+          >
+            <Text variant="label" colour={selected ? 'accent' : 'inkSoft'} centred>
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </Inline>
+  );
+}
+
+export function Checkbox({
+  label,
+  detail,
+  value,
+  onChange,
+}: {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange(value: boolean): unknown;
+}): JSX.Element {
+  const { accent, fieldLine } = useColours();
+  return (
+    <Touch
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={{ minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.md }}
+    >
+      <View
+        style={{
+          width: 24,
+          height: 24,
+          borderRadius: 7,
+          borderWidth: 1.5,
+          borderColor: value ? accent : fieldLine,
+          backgroundColor: value ? accent : undefined,
+          alignItems: 'center',
+          justifyContent: 'center',
+        }}
+      >
+        {value && <Icon name="Check" colour="onAccent" size={17} />}
+      </View>
+      <Stack grow gap="none">
+        <Text>{label}</Text>
+        {detail ? <Quiet>{detail}</Quiet> : null}
+      </Stack>
+    </Touch>
+  );
+}

@@ -1,0 +1,140 @@
+import { parseMoney, toDecimal } from '@careslot/core/money';
+import { type JSX, useEffect, useState } from 'react';
+import { type FieldValues, type Path, useController } from 'react-hook-form';
+import { useText } from '../lib/preferences';
+import { Checkbox, type Option, Pills } from './choices';
+import { DateInput } from './date-input';
+import { Input, type InputProps, Labelled, type Labelling } from './inputs';
+import { Select } from './select';
+import { TimeInput } from './time-input';
+import type { Form } from './use-form';
+import { words } from './words';
+
+/** Each field is an input tied to one of a form's values, with that value's error beside it. */
+interface Tied<Values extends FieldValues> extends Labelling {
+  form: Form<Values>;
+  name: Path<Values>;
+}
+
+function useField<Values extends FieldValues>({ form, name }: Tied<Values>) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message, ref: field.ref };
+}
+
+const keyboards = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+  number: { inputMode: 'numeric' },
+  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  password: {
+    secureTextEntry: true,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    autoComplete: 'current-password',
+  },
+  newPassword: {
+    secureTextEntry: true,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    autoComplete: 'new-password',
+  },
+  lines: { multiline: true },
+} satisfies Record<string, Partial<InputProps>>;
+
+type TextProps<Values extends FieldValues> = Tied<Values> &
+  InputProps & { kind?: keyof typeof keyboards; tidy?(typed: string): string };
+
+export function TextField<Values extends FieldValues>({
+  form,
+  name,
+  kind = 'text',
+  tidy,
+  ...input
+}: TextProps<Values>): JSX.Element {
+  const { value, onChange, ...field } = useField({ form, name, ...input });
+  return (
+    <Input
+      {...keyboards[kind]}
+      {...input}
+      {...field}
+      value={String(value ?? '')}
+      onChangeText={(typed) => onChange(tidy ? tidy(typed) : typed)}
+    />
+  );
+}
+
+/** Its value is in minor units, or NaN while what is typed is no amount. */
+export function MoneyField<Values extends FieldValues>({
+  currency,
+  ...props
+}: Tied<Values> & { currency: string }): JSX.Element {
+  const t = useText(words);
+  const { value, onChange, error, ref } = useField(props);
+  const [typed, setTyped] = useState<{ text: string; currency: string }>();
+  const shown =
+    typed && Object.is(parseMoney(typed.text, typed.currency) ?? Number.NaN, value) ? typed.text : undefined;
+  const text = shown ?? (Number.isNaN(value) ? '' : toDecimal(value, typed?.currency ?? currency));
+  function type(next: string): void {
+    setTyped({ text: next, currency });
+    onChange(parseMoney(next, currency) ?? Number.NaN);
+  }
+  // Another currency can have other minor units, and the amount that is shown must stay what it is.
+  useEffect(() => {
+    if (!typed) setTyped({ text, currency });
+    else if (typed.currency !== currency) type(text.replace(/[.,]0{1,2}$/, ''));
+  });
+  return (
+    <Input
+      label={props.label}
+      hint={props.hint}
+      ref={ref}
+      inputMode="decimal"
+      value={text}
+      onChangeText={type}
+      error={error && t.badAmount}
+    />
+  );
+}
+
+export function SelectField<Values extends FieldValues, Value>({
+  onPick,
+  ...props
+}: Tied<Values> & { options: Option<Value>[]; onPick?(value: Value): void }): JSX.Element {
+  const { value, onChange, error } = useField(props);
+  function pick(next: Value): void {
+    onChange(next);
+    onPick?.(next);
+  }
+  return <Select {...props} value={value} error={error} onChange={pick} />;
+}
+
+export function PillsField<Values extends FieldValues, Value>(
+  props: Tied<Values> & { options: Option<Value>[] },
+): JSX.Element {
+  const { value, onChange, error } = useField(props);
+  return (
+    <Labelled {...props} error={error}>
+      <Pills {...props} value={value} onChange={onChange} />
+    </Labelled>
+  );
+}
+
+export function CheckField<Values extends FieldValues>(props: Tied<Values>): JSX.Element {
+  const { value, onChange } = useField(props);
+  return <Checkbox label={props.label} detail={props.hint} value={value} onChange={onChange} />;
+}
+
+export function DateField<Values extends FieldValues>(props: Tied<Values>): JSX.Element {
+  const { value, onChange, error } = useField(props);
+  return <DateInput {...props} {...{ value, onChange, error }} />;
+}
+
+export function TimeField<Values extends FieldValues>(
+  props: Tied<Values> & { isEnd?: boolean },
+): JSX.Element {
+  const { value, onChange, error } = useField(props);
+  return <TimeInput {...props} {...{ value, onChange, error }} />;
+}

@@ -1,0 +1,110 @@
+// Each by its own path: the package's root would add every icon to the app.
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import Code from 'lucide-react-native/icons/code';
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Globe from 'lucide-react-native/icons/globe';
+import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Image from 'lucide-react-native/icons/image';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Link from 'lucide-react-native/icons/link';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Menu from 'lucide-react-native/icons/menu';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Plug from 'lucide-react-native/icons/plug';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Upload from 'lucide-react-native/icons/upload';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import Video from 'lucide-react-native/icons/video';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+
+export const icons = {
+  ArrowLeft,
+  Ban,
+  Bell,
+  Calendar,
+  CalendarClock,
+  CalendarDays,
+  CalendarOff,
+  CalendarPlus,
+  Check,
+  ChevronDown,
+  ChevronLeft,
+  ChevronRight,
+  Clock,
+  Code,
+  Copy,
+  Download,
+  Ellipsis,
+  Eye,
+  EyeOff,
+  Globe,
+  History,
+  Hourglass,
+  Image,
+  KeyRound,
+  LayoutDashboard,
+  Link,
+  ListFilter,
+  LogOut,
+  Mail,
+  MapPin,
+  Menu,
+  MessageCircle,
+  Pencil,
+  Phone,
+  Plug,
+  Plus,
+  Printer,
+  QrCode,
+  Repeat,
+  Search,
+  Settings,
+  Share2,
+  ShieldCheck,
+  Stethoscope,
+  Trash2,
+  TriangleAlert,
+  Upload,
+  UserPlus,
+  Users,
+  Video,
+  WifiOff,
+  X,
+};
+
+export type IconName = keyof typeof icons;

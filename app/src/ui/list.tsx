@@ -1,0 +1,70 @@
+import { radius } from '@careslot/core/tokens';
+import { LegendList } from '@legendapp/list/react-native';
+import type { JSX, ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Paged } from '../lib/queries';
+import { Card } from './layout';
+import { END_SPACE } from './screen';
+import { Empty, type EmptyProps, Load } from './states';
+import { useColours } from './theme';
+
+interface ListProps<Item> {
+  query: Paged<Item>;
+  keyOf(item: Item): string;
+  empty: EmptyProps;
+  /** Anything else that the rows are drawn from. */
+  dependsOn?: unknown;
+  children(item: Item, previous: Item | undefined): ReactElement;
+}
+
+/** A card of rows of any length. Only those in view are mounted, and more are fetched near the end. */
+export function List<Item>({ query, keyOf, empty, dependsOn, children }: ListProps<Item>): JSX.Element {
+  const { surface, line } = useColours();
+  const top = { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg, borderTopWidth: 1 };
+  const bottom = {
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+    borderBottomWidth: 1,
+  };
+  return (
+    <Load query={query}>
+      {(items) =>
+        items.length === 0 ? (
+          <Card>
+            <Empty {...empty} />
+          </Card>
+        ) : (
+          <LegendList
+            data={items}
+            extraData={dependsOn ?? items}
+            keyExtractor={keyOf}
+            estimatedItemSize={62}
+            recycleItems={false}
+            onEndReached={query.loadMore}
+            onEndReachedThreshold={2}
+            keyboardShouldPersistTaps="handled"
+            style={{ flex: 1 }}
+            contentContainerStyle={{ paddingBottom: END_SPACE }}
+            renderItem={({ item, index }) => (
+              <View
+                style={[
+                  {
+                    backgroundColor: surface,
+                    borderColor: line,
+                    borderLeftWidth: 1,
+                    borderRightWidth: 1,
+                    overflow: 'hidden',
+                  },
+                  index === 0 && top,
+                  index === items.length - 1 && bottom,
+                ]}
+              >
+                <View style={index === 0 && { marginTop: -1 }}>{children(item, items[index - 1])}</View>
+              </View>
+            )}
+          />
+        )
+      }
+    </Load>
+  );
+}

@@ -1,0 +1,147 @@
+import { radius, space } from '@careslot/core/tokens';
+import { type JSX, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../lib/preferences';
+import { useStore } from '../lib/store';
+import { AboveKeyboard } from '../platform/keyboard';
+import { Button, IconButton } from './button';
+import { questions, toasts } from './feedback';
+import { Inline, Stack } from './layout';
+import { Heading, Text } from './text';
+import { floating, useColours, useIsWide } from './theme';
+import { words } from './words';
+
+const TOAST_MS = 4000;
+
+export function Toast(): JSX.Element | null {
+  const current = useStore(toasts);
+  const { ink, danger } = useColours();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!current) return;
+    AccessibilityInfo.announceForAccessibility(current.message);
+    const timer = setTimeout(() => toasts.set(null), current.isError ? 2 * TOAST_MS : TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [current]);
+  return (
+    current && (
+      <View
+        style={{
+          position: 'absolute',
+          top: top + 64,
+          left: space.lg,
+          right: space.lg,
+          alignItems: 'center',
+          pointerEvents: 'none',
+        }}
+      >
+        <View
+          role={current.isError ? 'alert' : 'status'}
+          style={[
+            floating,
+            {
+              maxWidth: 520,
+              backgroundColor: current.isError ? danger : ink,
+              borderRadius: radius.md,
+              paddingHorizontal: space.lg,
+              paddingVertical: space.md,
+            },
+          ]}
+        >
+          <Text variant="label" colour="surface">
+            {current.message}
+          </Text>
+        </View>
+      </View>
+    )
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Stays in view above what scrolls. */
+  header?: ReactNode;
+  /** The children are rows, which reach its edges. */
+  rows?: boolean;
+  children: ReactNode;
+}
+
+/** Rises from the bottom of a phone, and is a dialog at the desk. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, header, rows, children }: SheetProps): JSX.Element {
+  const { surface, scrim } = useColours();
+  const t = useText(words);
+  const isWide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  const corners = isWide
+    ? { borderRadius: radius.lg }
+    : { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <AboveKeyboard>
+        <View
+          style={{
+            flex: 1,
+            alignItems: 'center',
+            justifyContent: isWide ? 'center' : 'flex-end',
+            paddingTop: top + space.xxl,
+            paddingBottom: isWide ? space.xxl : 0,
+            backgroundColor: scrim,
+          }}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            style={[
+              floating,
+              corners,
+              { width: '100%', maxWidth: 480, flexShrink: 1, overflow: 'hidden', backgroundColor: surface },
+            ]}
+          >
+            <Inline style={{ padding: space.sm, paddingLeft: space.lg, justifyContent: 'space-between' }}>
+              <Heading>{title}</Heading>
+              <IconButton icon="X" label={t.close} onPress={onClose} />
+            </Inline>
+            {header && <View style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>{header}</View>}
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Stack
+                gap={rows ? 'none' : 'lg'}
+                style={{ paddingHorizontal: rows ? 0 : space.lg, paddingBottom: bottom + space.lg }}
+              >
+                {children}
+              </Stack>
+            </ScrollView>
+          </View>
+        </View>
+      </AboveKeyboard>
+      <Toast />
+    </Modal>
+  );
+}
+
+/** Shows what `confirm` asks. */
+export function Questions(): JSX.Element | null {
+  const question = useStore(questions);
+  const t = useText(words);
+  return (
+    question && (
+      <Sheet title={question.title} onClose={() => question.answer(false)}>
+        {question.body !== undefined && <Text>{question.body}</Text>}
+        <Stack gap="sm">
+          <Button
+            look={question.danger ? 'danger' : 'primary'}
+            label={question.yes}
+            onPress={() => question.answer(true)}
+          />
+          <Button look="plain" label={question.no ?? t.cancel} onPress={() => question.answer(false)} />
+        </Stack>
+      </Sheet>
+    )
+  );
+}

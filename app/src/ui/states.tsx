@@ -1,0 +1,97 @@
+import { formatDuration } from '@careslot/core/date-wording';
+import { MINUTE_MS } from '@careslot/core/local-date';
+import { radius, space } from '@careslot/core/tokens';
+import { onlineManager } from '@tanstack/react-query';
+import { type JSX, type ReactNode, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
+import { messageOf } from '../lib/api';
+import { ApiError } from '../lib/api-error';
+import { useText } from '../lib/preferences';
+import type { Progress } from '../lib/queries';
+import { Banner } from './badges';
+import { Button } from './button';
+import type { IconName } from './icons';
+import { Stack } from './layout';
+import { Icon, Text } from './text';
+import { useColours } from './theme';
+import { words } from './words';
+
+export interface EmptyProps {
+  icon: IconName;
+  title: string;
+  body?: string;
+  children?: ReactNode;
+}
+
+export function Empty({ icon, title, body, children }: EmptyProps): JSX.Element {
+  const { accentSoft } = useColours();
+  return (
+    <Stack gap="md" style={{ alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.xl }}>
+      <View style={{ padding: space.lg, borderRadius: radius.full, backgroundColor: accentSoft }}>
+        <Icon name={icon} colour="accent" size={26} />
+      </View>
+      <Stack gap="xs" style={{ maxWidth: 380 }}>
+        <Text variant="heading" centred>
+          {title}
+        </Text>
+        {body !== undefined && (
+          <Text colour="inkSoft" centred>
+            {body}
+          </Text>
+        )}
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
+
+export function Skeleton(): JSX.Element {
+  const { sunken } = useColours();
+  return (
+    <Stack role="progressbar" aria-label={useText(words).loading} gap="md" style={{ padding: space.lg }}>
+      {(['55%', '85%', '70%'] as const).map((width) => (
+        <View key={width} style={{ width, height: 18, borderRadius: radius.sm, backgroundColor: sunken }} />
+      ))}
+    </Stack>
+  );
+}
+
+/** What stands in for data that isn't there yet. */
+export function Waiting({ query }: { query: Progress }): JSX.Element {
+  const t = useText(words);
+  const isOffline = query.fetchStatus === 'paused';
+  if (!query.error && !isOffline) return <Skeleton />;
+  return (
+    <Empty
+      icon={isOffline ? 'WifiOff' : 'TriangleAlert'}
+      title={t.cannotLoad}
+      body={isOffline ? t.notCached : messageOf(query.error)}
+    >
+      <Button small label={t.retry} onPress={() => void query.refetch()} />
+    </Empty>
+  );
+}
+
+/** Shows a query's data once there is some, unless the record has turned out to be gone. */
+export function Load<Data>({
+  query,
+  children,
+}: {
+  query: Progress & { data: Data | undefined };
+  children(data: Data): ReactNode;
+}): ReactNode {
+  const isGone = query.error instanceof ApiError && query.error.code === 'not_found';
+  return query.data === undefined || isGone ? <Waiting query={query} /> : children(query.data);
+}
+
+const subscribeToConnection = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+
+/** Says how old the data on screen is, while it can't be refreshed. */
+export function Staleness({ query }: { query: Progress }): JSX.Element | null {
+  const t = useText(words);
+  const isOnline = useSyncExternalStore(subscribeToConnection, () => onlineManager.isOnline());
+  const unreachable = !isOnline || (query.error instanceof ApiError && query.error.isPassing);
+  if (!unreachable || query.dataUpdatedAt === 0) return null;
+  const ageMin = Math.max(1, Math.round((Date.now() - query.dataUpdatedAt) / MINUTE_MS));
+  return <Banner icon="WifiOff" message={t.asOf(formatDuration(ageMin))} />;
+}
