@@ -1,9 +1,11 @@
 import { type LocalDate, MINUTE_MS } from '@careslot/core/local-date';
 import type { Location } from '@careslot/core/shapes/location';
-import type { Profile } from '@careslot/core/shapes/profile';
+import type { Profile, ProfileChanges } from '@careslot/core/shapes/profile';
 import type { Service } from '@careslot/core/shapes/service';
 import { createContext, useContext, useEffect, useReducer } from 'react';
-import { type Loaded, useGet } from './queries';
+import { api, save } from './api';
+import { type Loaded, type Reply, useGet } from './queries';
+import { queryClient } from './query-client';
 
 /** What nearly every screen needs to know about the open practice. */
 export const Practice = createContext<{ profile: Profile; fetchedAt: number } | null>(null);
@@ -42,4 +44,12 @@ export function useNow(): Now {
   const elapsedMs = Math.max(0, Date.now() - fetchedAt);
   const wall = new Date(Date.parse(`${profile.now.slice(0, 19)}Z`) + elapsedMs).toISOString();
   return { nowMs: Date.parse(profile.now) + elapsedMs, today: wall.slice(0, 10), time: wall.slice(11, 16) };
+}
+
+export const useRegions = (): Loaded<Reply<'/api/regions'>> =>
+  useGet('/api/regions', undefined, { fleeting: true });
+
+/** The reply is shown at once, since the next screen may start from it. */
+export async function saveProfile(body: ProfileChanges): Promise<void> {
+  queryClient.setQueryData(['/api/profile', undefined], await save(api().PATCH('/api/profile', { body })));
 }

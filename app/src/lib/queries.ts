@@ -65,7 +65,7 @@ type ItemOf<Path extends GetPath> = Reply<Path> extends { items: (infer Item)[] 
 
 export function usePaged<Path extends GetPath>(
   path: Path,
-  query?: Params<Path>['query'],
+  query?: Get<Path>['parameters']['query'],
   options: Options = {},
 ): Paged<ItemOf<Path>> {
   const { data, error, fetchStatus, dataUpdatedAt, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({

@@ -132,11 +132,13 @@ export function Checkbox({
   label,
   detail,
   value,
+  disabled,
   onChange,
 }: {
   label: string;
   detail?: string;
   value: boolean;
+  disabled?: boolean;
   onChange(value: boolean): unknown;
 }): JSX.Element {
   const { accent, fieldLine } = useColours();
@@ -144,6 +146,7 @@ export function Checkbox({
     <Touch
       role="checkbox"
       aria-checked={value}
+      disabled={disabled}
       onPress={() => onChange(!value)}
       style={{ minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.md }}
     >

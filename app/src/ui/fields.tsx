@@ -54,12 +54,13 @@ export function TextField<Values extends FieldValues>({
   tidy,
   ...input
 }: TextProps<Values>): JSX.Element {
-  const { value, onChange, ...field } = useField({ form, name, ...input });
+  const { value, onChange, error, ref } = useField({ form, name, ...input });
   return (
     <Input
       {...keyboards[kind]}
       {...input}
-      {...field}
+      ref={ref}
+      error={input.error ?? error}
       value={String(value ?? '')}
       onChangeText={(typed) => onChange(tidy ? tidy(typed) : typed)}
     />

@@ -1,5 +1,5 @@
 import { radius, space, typeScale } from '@careslot/core/tokens';
-import { type JSX, type ReactNode, type Ref, useState } from 'react';
+import { type ComponentRef, type JSX, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, type ViewStyle } from 'react-native';
 import { useText } from '../lib/preferences';
 import { IconButton, Touch } from './button';
@@ -52,7 +52,7 @@ function useFrame(error: string | undefined, focused = false): ViewStyle {
 }
 
 export type InputProps = Labelling &
-  Omit<TextInputProps, 'style'> & { icon?: IconName; ref?: Ref<TextInput> };
+  Omit<TextInputProps, 'style'> & { icon?: IconName; ref?: Ref<ComponentRef<typeof TextInput>> };
 
 export function Input({
   label,

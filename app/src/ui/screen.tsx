@@ -1,6 +1,6 @@
 import { space } from '@careslot/core/tokens';
 import { DrawerActions, useRoute } from '@react-navigation/native';
-import { createContext, type JSX, type ReactNode, useContext, useEffect } from 'react';
+import { createContext, type JSX, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../lib/preferences';
@@ -69,7 +69,6 @@ export function Screen({
     alignSelf: 'center',
     paddingHorizontal: isWide ? space.xxl : space.lg,
   } as const;
-  useEffect(() => go.setOptions({ title }), [go, title]);
 
   const body = (
     <Stack

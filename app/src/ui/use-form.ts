@@ -4,7 +4,6 @@ import { useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
-  get,
   type Path,
   type PathValue,
   set,
@@ -27,6 +26,7 @@ interface Options<Values, Output> {
 
 export interface Form<Values extends FieldValues> extends Pick<UseFormReturn<Values>, 'control' | 'watch'> {
   set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>): void;
+  merge(values: Partial<Values>): void;
   submit(): Promise<void>;
   /** Why the last attempt failed. What was typed is still there. */
   failure: string | undefined;
@@ -71,17 +71,21 @@ export function useForm<Values extends FieldValues, Output>({
     }
   }
 
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const setValue: Form<Values>['set'] = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  const { isDirty, isSubmitting } = form.formState;
   return {
-    control: form.control as Form<Values>['control'],
+    control: form.control as unknown as Form<Values>['control'],
     watch: form.watch,
-    set: (name, value) =>
-      form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted }),
+    set: setValue,
+    merge(changes) {
+      for (const [name, value] of Object.entries(changes)) setValue(name as Path<Values>, value);
+    },
     submit: async () =>
       isSubmitting ? undefined : form.handleSubmit(send, () => setFailure({ message: t.checkFields }))(),
     failure: failure?.message,
     canRetry: failure?.canRetry ?? false,
-    errorAt: (path) => get(errors, path)?.message,
+    errorAt: (path) => form.getFieldState(path as Path<Values>, form.formState).error?.message,
     hasUnsavedEdits: isDirty && !isSubmitting,
   };
 }

@@ -1,3 +1,4 @@
+import { statuses } from '../status';
 import { boolean, count, id, instant, string } from './fields';
 import { array, type Infer, nullable, object, oneOf, optional } from './shape';
 
@@ -22,6 +23,7 @@ const alert = object({
   patientName: string,
   serviceName: string,
   startAt: instant,
+  status: oneOf(statuses).description("The appointment's, as it is now"),
   visitCount: count.description('More than one for a series or a bulk action'),
   read: boolean,
   at: instant,

@@ -30,7 +30,7 @@ export type WeeklyHours = Infer<typeof weeklyHours>;
 
 export const hoursForDate = object({ ranges: array(timeRange, 30).description('None means closed') });
 
-export const datedHours = object({ date: localDate, ranges: array(timeRange) });
+export const datedHours = object({ date: localDate, ranges: array(timeRange, 30) });
 export type DatedHours = Infer<typeof datedHours>;
 
 export const newTimeOff = inOrder(

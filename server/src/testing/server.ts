@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -15,14 +15,9 @@ import { type Client, createClient } from './client';
 import { createTestClock, TEST_NOW, type TestClock } from './clock';
 import { openTestDatabase } from './database';
 import { freePort } from './free-port';
+import { type LoggedMail, readMailLog } from './mail-log';
 
 const webRoot = fileURLToPath(new URL('../../../dist/app', import.meta.url));
-
-export interface LoggedMail {
-  to: string;
-  subject: string;
-  text: string;
-}
 
 export interface TestServer {
   url: string;
@@ -43,13 +38,6 @@ export interface ServerOptions {
   /** For another node on a database that stays open. */
   shared?: { database: Database; clock: TestClock };
 }
-
-export const readMailLog = (dataDir: string, address: string): LoggedMail[] =>
-  readFileSync(join(dataDir, 'mail.log'), { encoding: 'utf8', flag: 'a+' })
-    .split('\n')
-    .slice(0, -1)
-    .map((line): LoggedMail => JSON.parse(line))
-    .filter(({ to }) => to === address);
 
 /** Every reply in every test must be exactly what its route promises. */
 function checkReplies(server: FastifyInstance): void {

@@ -25,7 +25,7 @@ export async function listAlerts(
       'read',
       'at',
     ])
-    .select(['p.id as patientId', 'p.name as patientName', 'a.serviceName', 'a.startAt'])
+    .select(['p.id as patientId', 'p.name as patientName', 'a.serviceName', 'a.startAt', 'a.status'])
     .where('alerts.professionalId', '=', professionalId)
     .where('position', '<', readPosition(cursor) ?? Number.MAX_SAFE_INTEGER)
     .orderBy('position', 'desc')

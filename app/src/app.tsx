@@ -1,0 +1,75 @@
+import { locales } from '@careslot/core/language';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type JSX, Suspense, useEffect, useMemo } from 'react';
+import { AppState, StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AuthFlow } from './features/auth';
+import { serverUrl, useLanguage } from './lib/preferences';
+import { persistenceFor, queryClient } from './lib/query-client';
+import { restoreSession, type Session, session } from './lib/session';
+import { useStore } from './lib/store';
+import { Entrance } from './navigation/entrance';
+import { describeDocument, watchConnection } from './platform/host';
+import { InputRoot } from './platform/keyboard';
+import { log } from './platform/log';
+import { Questions, Toast } from './ui/sheet';
+import { useColours, useIsDark } from './ui/theme';
+
+/** Each account and practice has a cache of its own, which no other ever reads. */
+function SignedIn({ current }: { current: Session }): JSX.Element {
+  const persistence = useMemo(
+    () =>
+      persistenceFor(`${current.token.slice(-12)} ${current.practiceId}`, () => session.get() === current),
+    [current],
+  );
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistence}
+      onSuccess={() => void queryClient.invalidateQueries()}
+    >
+      <Entrance practiceId={current.practiceId} />
+    </PersistQueryClientProvider>
+  );
+}
+
+function useSurroundings(): void {
+  const server = useStore(serverUrl);
+  const language = useLanguage();
+  const { ground } = useColours();
+  useEffect(() => watchConnection(server, (online) => onlineManager.setOnline(online)), [server]);
+  useEffect(() => describeDocument(locales[language], ground), [language, ground]);
+  useEffect(() => {
+    restoreSession().catch((error) => {
+      log.error(error);
+      session.set(null);
+    });
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
+export function App(): JSX.Element {
+  const current = useStore(session);
+  useSurroundings();
+  return (
+    <InputRoot>
+      <SafeAreaProvider style={{ backgroundColor: useColours().ground }}>
+        <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+        <Suspense>
+          {current && <SignedIn key={`${current.token} ${current.practiceId}`} current={current} />}
+          {current === null && (
+            <QueryClientProvider client={queryClient}>
+              <AuthFlow />
+            </QueryClientProvider>
+          )}
+        </Suspense>
+        <Questions />
+        <Toast />
+      </SafeAreaProvider>
+    </InputRoot>
+  );
+}

@@ -1,0 +1,59 @@
+import { accountDeletion } from '@careslot/core/shapes/account';
+import type { JSX, ReactNode } from 'react';
+import { useIsOwner } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { Button } from '../../ui/button';
+import { confirm, toast } from '../../ui/feedback';
+import { CheckField } from '../../ui/fields';
+import { Submit } from '../../ui/form-screen';
+import { Card } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Quiet, Text } from '../../ui/text';
+import { useForm } from '../../ui/use-form';
+import { download } from '../patients';
+import { ProofField, withProof } from './proof-field';
+import { deleteAccount, useAccount } from './queries';
+import { securityText } from './security-text';
+import { text } from './text';
+
+function Deletion({ children }: { children?: ReactNode }): JSX.Element {
+  const t = useText(securityText);
+  const ownsPractice = useAccount().data?.practices.some(({ role }) => role === 'owner');
+  const form = useForm({
+    shape: accountDeletion,
+    values: { password: '', code: '', cancelUpcoming: true },
+    toRequest: withProof,
+    async onSubmit(request) {
+      if (!(await confirm({ title: t.deleteQuestion, yes: t.deleteConfirm, danger: true }))) return;
+      await deleteAccount(request);
+      toast(t.deleted);
+    },
+  });
+  return (
+    <Card padded>
+      <Text>{ownsPractice ? t.deleteOwner : t.deleteStaff}</Text>
+      {ownsPractice && children}
+      {ownsPractice && <CheckField form={form} name="cancelUpcoming" label={t.cancelUpcoming} />}
+      <ProofField form={form} />
+      <Submit form={form} danger submitLabel={t.deleteConfirm} />
+    </Card>
+  );
+}
+
+/** For an account that has no practice to open. */
+export const DeleteStaffAccount = (): JSX.Element => <Deletion />;
+
+export function DeleteAccountScreen(): JSX.Element {
+  const t = { ...useText(text), ...useText(securityText) };
+  return (
+    <Screen title={t.deleteTitle}>
+      <Deletion>
+        {useIsOwner() ? (
+          <Button icon="Download" label={t.exportFirst} onPress={() => download('everything')} />
+        ) : (
+          <Quiet>{t.switchToExport}</Quiet>
+        )}
+      </Deletion>
+    </Screen>
+  );
+}

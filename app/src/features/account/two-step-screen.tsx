@@ -1,0 +1,102 @@
+import { proof, secondStep } from '@careslot/core/shapes/account';
+import { type JSX, useState } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useText } from '../../lib/preferences';
+import { Button } from '../../ui/button';
+import { copy } from '../../ui/copy';
+import { TextField } from '../../ui/fields';
+import { Submit } from '../../ui/form-screen';
+import { Card } from '../../ui/layout';
+import { Screen, useLeave } from '../../ui/screen';
+import { Load } from '../../ui/states';
+import { Quiet, Text } from '../../ui/text';
+import { useForm } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { ProofField, withProof } from './proof-field';
+import { beginTwoStep, disableTwoStep, enableTwoStep, type TwoStepSetUp, useAccount } from './queries';
+import { securityText } from './security-text';
+
+function Confirm({ isOn, onBegun }: { isOn: boolean; onBegun(setUp: TwoStepSetUp): void }): JSX.Element {
+  const t = useText(securityText);
+  const leave = useLeave();
+  const form = useForm({
+    shape: proof,
+    values: { password: '', code: '' },
+    toRequest: withProof,
+    onSubmit: (given) => (isOn ? disableTwoStep(given).then(leave) : beginTwoStep(given).then(onBegun)),
+  });
+  return (
+    <>
+      <Text>{isOn ? t.twoStepOn : t.twoStepOff}</Text>
+      <ProofField form={form} />
+      <Submit form={form} danger={isOn} submitLabel={isOn ? t.turnOff : t.turnOn} />
+    </>
+  );
+}
+
+function Scan({
+  ticket,
+  secret,
+  qrPath,
+  qrSize,
+  onEnabled,
+}: TwoStepSetUp & { onEnabled(codes: string[]): void }): JSX.Element {
+  const t = useText(securityText);
+  const form = useForm({
+    shape: secondStep,
+    values: { ticket, code: '' },
+    onSubmit: async (answer) => onEnabled((await enableTwoStep(answer)).recoveryCodes),
+  });
+  return (
+    <>
+      <Text>{t.scan}</Text>
+      <Svg
+        aria-hidden
+        width={200}
+        height={200}
+        viewBox={`-4 -4 ${qrSize + 8} ${qrSize + 8}`}
+        style={{ alignSelf: 'center', backgroundColor: 'white' }}
+      >
+        <Path d={qrPath} fill="black" />
+      </Svg>
+      <Quiet centred selectable>
+        {secret}
+      </Quiet>
+      <Button small icon="Copy" label={t.copyKey} onPress={() => copy(secret)} />
+      <TextField form={form} name="code" kind="code" label={t.appCode} onSubmitEditing={form.submit} />
+      <Submit form={form} submitLabel={t.turnOn} />
+    </>
+  );
+}
+
+function RecoveryCodes({ codes }: { codes: string[] }): JSX.Element {
+  const t = { ...useText(words), ...useText(securityText) };
+  return (
+    <>
+      <Text>{t.recoveryLead}</Text>
+      <Text centred figures selectable>
+        {codes.join('\n')}
+      </Text>
+      <Button icon="Copy" label={t.copyCodes} onPress={() => copy(codes.join('\n'))} />
+      <Button look="primary" label={t.done} onPress={useLeave()} />
+    </>
+  );
+}
+
+export function TwoStepScreen(): JSX.Element {
+  const t = useText(securityText);
+  const account = useAccount();
+  const [setUp, setSetUp] = useState<TwoStepSetUp>();
+  const [codes, setCodes] = useState<string[]>();
+  return (
+    <Screen title={t.twoStepTitle}>
+      <Card padded>
+        {codes && <RecoveryCodes codes={codes} />}
+        {!codes && setUp && <Scan {...setUp} onEnabled={setCodes} />}
+        {!setUp && (
+          <Load query={account}>{({ twoStep }) => <Confirm isOn={twoStep} onBegun={setSetUp} />}</Load>
+        )}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,203 @@
+import { addDays, startOfWeek } from '@careslot/core/local-date';
+import type { Location } from '@careslot/core/shapes/location';
+import { type NewSeries, newSeries } from '@careslot/core/shapes/series';
+import type { Service } from '@careslot/core/shapes/service';
+import type { JSX } from 'react';
+import { useLocations, useNow, useServices } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { useGo, useParams } from '../../lib/routes';
+import { Segmented } from '../../ui/choices';
+import { CheckField, DateField, MoneyField, SelectField, TextField } from '../../ui/fields';
+import { FormScreen } from '../../ui/form-screen';
+import { Labelled } from '../../ui/inputs';
+import { Columns, Section } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { byName } from '../../ui/select';
+import { Empty, Waiting } from '../../ui/states';
+import { type Form, useForm } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { PatientPicker } from '../patients';
+import { type BookingValues, placingOf, seriesIn, submitBooking, toRequest } from './booking-form';
+import { bookingText } from './booking-text';
+import { useSeriesPreview, useTimeline, useWarnings } from './queries';
+import { SeriesDates } from './series-dates';
+import { SlotPicker, startOf } from './slot-picker';
+import { visitText } from './visit-text';
+
+const intervals = [1, 2, 3, 4, 6, 8, 12];
+
+function Repeat({ form }: { form: Form<BookingValues> }): JSX.Element {
+  const t = { ...useText(words), ...useText(bookingText) };
+  const { everyWeeks, ending } = form.watch();
+  const endings = [
+    { value: 'open', label: t.openEnded },
+    { value: 'count', label: t.afterCount },
+    { value: 'until', label: t.onDate },
+  ] as const;
+  return (
+    <>
+      <SelectField
+        form={form}
+        name="everyWeeks"
+        label={t.repeat}
+        options={[
+          { value: 0, label: t.never },
+          ...intervals.map((value) => ({ value, label: t.every(value) })),
+        ]}
+      />
+      {everyWeeks > 0 && (
+        <Labelled label={t.ends}>
+          <Segmented
+            label={t.ends}
+            options={[...endings]}
+            value={ending}
+            onChange={(next) => form.set('ending', next)}
+          />
+        </Labelled>
+      )}
+      {everyWeeks > 0 && ending === 'count' && (
+        <TextField form={form} name="count" kind="number" label={t.count} />
+      )}
+      {everyWeeks > 0 && ending === 'until' && <DateField form={form} name="until" label={t.until} />}
+    </>
+  );
+}
+
+function BookingForm({
+  services,
+  locations,
+  first,
+}: {
+  services: Service[];
+  locations: Location[];
+  first: { service: Service; locationId: string };
+}): JSX.Element {
+  const t = { ...useText(words), ...useText(visitText), ...useText(bookingText) };
+  const go = useGo();
+  const { today } = useNow();
+  const { patientId, date = today, time } = useParams<'Book'>();
+  const { id: serviceId, durationMin, bufferMin, priceMinor } = first.service;
+  const form: Form<BookingValues> = useForm<BookingValues, NewSeries>({
+    shape: newSeries,
+    values: {
+      patientId,
+      serviceId,
+      locationId: first.locationId,
+      date,
+      time,
+      durationMin,
+      bufferMin,
+      priceMinor,
+      note: '',
+      notify: true,
+      everyWeeks: 0,
+      ending: 'open',
+      count: 10,
+      until: addDays(date, 90),
+      exceptions: [],
+    },
+    toRequest,
+    onSubmit: async (request) =>
+      go.replace('Appointment', { id: await submitBooking(form.watch('everyWeeks') > 0, request) }),
+  });
+  const values = form.watch();
+  const visit = placingOf(values);
+  const warnings = useWarnings(visit, startOf(values));
+  const series = seriesIn(values);
+  const preview = useSeriesPreview(series);
+  const { currency } = services.find(({ id }) => id === values.serviceId) ?? first.service;
+
+  function adoptService(id: string): void {
+    const service = services.find((candidate) => candidate.id === id) ?? first.service;
+    form.merge({
+      durationMin: service.durationMin,
+      bufferMin: service.bufferMin,
+      priceMinor: service.priceMinor,
+    });
+  }
+  return (
+    <FormScreen
+      title={t.title}
+      form={form}
+      submitLabel={warnings.length > 0 && !warnings.includes('overlap') ? t.bookAnyway : t.book}
+    >
+      <Section padded title={t.what}>
+        <PatientPicker
+          value={values.patientId}
+          error={form.errorAt('patientId')}
+          onChange={(id) => form.set('patientId', id)}
+        />
+        <Columns min={200}>
+          <SelectField
+            form={form}
+            name="serviceId"
+            label={t.service}
+            options={byName(services)}
+            onPick={adoptService}
+          />
+          {locations.length > 1 && (
+            <SelectField form={form} name="locationId" label={t.location} options={byName(locations)} />
+          )}
+        </Columns>
+      </Section>
+      <Section padded title={t.when}>
+        <SlotPicker
+          date={values.date}
+          time={values.time}
+          visit={visit}
+          warnings={warnings}
+          error={values.time ? undefined : form.errorAt('startAt')}
+          onChange={form.merge}
+        />
+        <Repeat form={form} />
+      </Section>
+      {series && (
+        <SeriesDates
+          preview={preview}
+          visit={visit}
+          exceptions={values.exceptions}
+          skippedLabel={t.skipped}
+          footnote={values.ending === 'open' ? t.openNote : undefined}
+          onChange={(next) => form.set('exceptions', next)}
+        />
+      )}
+      <Section padded title={t.more}>
+        <Columns>
+          <TextField form={form} name="durationMin" kind="number" label={t.duration} />
+          <MoneyField
+            key={currency}
+            form={form}
+            name="priceMinor"
+            currency={currency}
+            label={`${t.price} (${currency})`}
+          />
+        </Columns>
+        <TextField form={form} name="note" kind="lines" label={t.note} />
+        <CheckField form={form} name="notify" label={t.notify} />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function BookScreen(): JSX.Element {
+  const t = useText(bookingText);
+  const { today } = useNow();
+  const { locationId: asked, date = today } = useParams<'Book'>();
+  const [servicesQuery, locationsQuery] = [useServices(), useLocations()];
+  const timeline = useTimeline(startOfWeek(date), addDays(startOfWeek(date), 6));
+  const waiting = [servicesQuery, locationsQuery, timeline].find(({ data }) => !data);
+  const services = servicesQuery.data?.items.filter(({ active }) => active) ?? [];
+  const locations = locationsQuery.data?.items.filter(({ active }) => active) ?? [];
+  // The form starts at the office that is open on that day.
+  const locationId =
+    asked ?? timeline.data?.days.find((day) => day.date === date)?.hours[0]?.locationId ?? locations[0]?.id;
+  const service =
+    services.find(({ locationIds }) => locationId && locationIds.includes(locationId)) ?? services[0];
+  if (!waiting && service && locationId)
+    return <BookingForm services={services} locations={locations} first={{ service, locationId }} />;
+  return (
+    <Screen title={t.title}>
+      {waiting ? <Waiting query={waiting} /> : <Empty icon="Stethoscope" title={t.needsService} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Text } from '@careslot/core/language';
+
+export const bookingText = {
+  title: { en: 'New appointment', es: 'Nueva cita', pt: 'Nova consulta' },
+  book: { en: 'Book', es: 'Agendar', pt: 'Agendar' },
+  bookAnyway: { en: 'Book anyway', es: 'Agendar de todos modos', pt: 'Agendar mesmo assim' },
+  move: { en: 'Move', es: 'Mover', pt: 'Remarcar' },
+  moveAnyway: { en: 'Move anyway', es: 'Mover de todos modos', pt: 'Remarcar mesmo assim' },
+  what: { en: 'Who and what', es: 'Quién y qué', pt: 'Quem e o quê' },
+  when: { en: 'When', es: 'Cuándo', pt: 'Quando' },
+  more: { en: 'Details', es: 'Detalles', pt: 'Detalhes' },
+  suggested: {
+    en: 'Suggested: these leave no gap',
+    es: 'Sugeridos: no dejan huecos',
+    pt: 'Sugeridos: não deixam buracos',
+  },
+  allFree: { en: 'All free times', es: 'Todos los horarios libres', pt: 'Todos os horários livres' },
+  needsService: {
+    en: 'Add a service and a location before booking.',
+    es: 'Añade un servicio y una ubicación antes de agendar.',
+    pt: 'Adicione um serviço e um local antes de agendar.',
+  },
+  repeat: { en: 'Repeat', es: 'Repetir', pt: 'Repetir' },
+  never: { en: 'Does not repeat', es: 'No se repite', pt: 'Não se repete' },
+  every: {
+    en: (weeks: number) => `${weeks === 1 ? 'Every week' : `Every ${weeks} weeks`}`,
+    es: (weeks: number) => `${weeks === 1 ? 'Cada semana' : `Cada ${weeks} semanas`}`,
+    pt: (weeks: number) => `${weeks === 1 ? 'Toda semana' : `A cada ${weeks} semanas`}`,
+  },
+  ends: { en: 'Ends', es: 'Termina', pt: 'Termina' },
+  openEnded: { en: 'No end', es: 'Sin final', pt: 'Sem fim' },
+  afterCount: { en: 'After', es: 'Tras', pt: 'Após' },
+  onDate: { en: 'On a date', es: 'En una fecha', pt: 'Em uma data' },
+  count: { en: 'Number of visits', es: 'Número de citas', pt: 'Número de consultas' },
+  dates: {
+    en: (count: number) => `${count} dates`,
+    es: (count: number) => `${count} fechas`,
+    pt: (count: number) => `${count} datas`,
+  },
+  openNote: {
+    en: 'Later dates are added by themselves, ahead of what patients can book.',
+    es: 'Las fechas siguientes se añaden solas, antes de que puedan agendarse en línea.',
+    pt: 'As próximas datas entram sozinhas, antes de abrirem para agendamento on-line.',
+  },
+  noClash: {
+    en: 'No date has a clash.',
+    es: 'Ninguna fecha tiene conflictos.',
+    pt: 'Nenhuma data tem conflito.',
+  },
+  showAll: { en: 'Show every date', es: 'Ver todas las fechas', pt: 'Ver todas as datas' },
+  skip: { en: 'Skip', es: 'Omitir', pt: 'Pular' },
+  skipped: { en: 'Skipped', es: 'Omitida', pt: 'Pulada' },
+  stays: { en: 'Stays where it is', es: 'Se queda donde está', pt: 'Fica onde está' },
+  undo: { en: 'Undo', es: 'Deshacer', pt: 'Desfazer' },
+} satisfies Text;
+
+export const warningText = {
+  overlap: {
+    en: 'Another appointment takes this time',
+    es: 'Ya hay otra cita a esta hora',
+    pt: 'Já há outra consulta neste horário',
+  },
+  past: {
+    en: 'This time has passed, so nothing will be sent',
+    es: 'Esta hora ya pasó, así que no se enviará nada',
+    pt: 'Este horário já passou, então nada será enviado',
+  },
+  outside_hours: {
+    en: 'Outside the opening hours',
+    es: 'Fuera del horario de atención',
+    pt: 'Fora do horário de atendimento',
+  },
+  time_off: { en: 'During time off', es: 'Durante una ausencia', pt: 'Durante uma folga' },
+  calendar: {
+    en: 'Busy in Google Calendar',
+    es: 'Ocupado en Google Calendar',
+    pt: 'Ocupado no Google Agenda',
+  },
+  travel: {
+    en: 'Too little time to travel between offices',
+    es: 'Poco tiempo para trasladarse entre consultorios',
+    pt: 'Pouco tempo para ir de um consultório ao outro',
+  },
+} satisfies Text;

@@ -1,0 +1,12 @@
+import { defer } from '../../lib/defer';
+
+export { cancelAppointments, useDay } from './queries';
+export { UnmarkedVisits } from './unmarked-visits';
+
+export const appointmentScreens = {
+  Appointments: defer(async () => (await import('./appointments-screen')).AppointmentsScreen),
+  Appointment: defer(async () => (await import('./appointment-screen')).AppointmentScreen),
+  Book: defer(async () => (await import('./book-screen')).BookScreen),
+  EditAppointment: defer(async () => (await import('./edit-appointment-screen')).EditAppointmentScreen),
+  Reschedule: defer(async () => (await import('./reschedule-screen')).RescheduleScreen),
+};

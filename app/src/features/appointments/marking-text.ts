@@ -1,0 +1,17 @@
+import type { Text } from '@careslot/core/language';
+
+export const markingText = {
+  didTheyCome: { en: 'Did they come?', es: '¿Asistieron?', pt: 'Compareceram?' },
+  came: {
+    en: (name: string) => `${name} came`,
+    es: (name: string) => `${name} asistió`,
+    pt: (name: string) => `${name} compareceu`,
+  },
+  missed: {
+    en: (name: string) => `${name} did not come`,
+    es: (name: string) => `${name} no asistió`,
+    pt: (name: string) => `${name} faltou`,
+  },
+  yes: { en: 'Yes', es: 'Sí', pt: 'Sim' },
+  no: { en: 'No', es: 'No', pt: 'Não' },
+} satisfies Text;

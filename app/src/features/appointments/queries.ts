@@ -1,0 +1,111 @@
+import type { LocalDate } from '@careslot/core/local-date';
+import type {
+  Appointment,
+  AppointmentDetail,
+  AppointmentEdit,
+  ManualBooking,
+} from '@careslot/core/shapes/appointment';
+import type { Timeline } from '@careslot/core/shapes/availability';
+import type { NewSeries, SeriesMove, SeriesPreview } from '@careslot/core/shapes/series';
+import type { TimeCheckQuery, Warning } from '@careslot/core/shapes/slots';
+import type { Status } from '@careslot/core/status';
+import { api, byId, save } from '../../lib/api';
+import { type Loaded, type Paged, type Reply, useAnswer, useGet, usePaged } from '../../lib/queries';
+
+export interface Filters {
+  status?: Status;
+  locationId?: string;
+  unpaid?: true;
+}
+
+/** A visit that is being placed, new or moving. */
+export type Placing = Omit<TimeCheckQuery, 'startAt'>;
+
+type Cancellation = { reason?: string | null; notify: boolean };
+
+const WHOLE = 500;
+
+export const useDay = (from: LocalDate, to = from): Loaded<{ items: Appointment[] }> =>
+  useGet('/api/appointments', { query: { from, to, limit: WHOLE } });
+
+export const useFiltered = (date: LocalDate, filters: Filters): Paged<Appointment> =>
+  usePaged('/api/appointments', {
+    ...filters,
+    ...(filters.unpaid ? { order: 'desc' } : { from: date, to: date }),
+  });
+
+export const useUnmarked = (): Appointment[] =>
+  useGet('/api/appointments', { query: { unmarked: true, order: 'desc', limit: 5 } }).data?.items ?? [];
+
+export const useTimeline = (from: LocalDate, to: LocalDate): Loaded<Timeline> =>
+  useGet('/api/timeline', { query: { from, to } });
+
+export const useAppointment = (id: string): Loaded<AppointmentDetail> =>
+  useGet('/api/appointments/{id}', { path: { id } });
+
+export const useFreeTimes = (visit: Placing, date: LocalDate): Loaded<Reply<'/api/slots'>> =>
+  useGet('/api/slots', { query: { ...visit, from: date, to: date } }, { fleeting: true, keepPrevious: true });
+
+export const useWarnings = (visit: Placing, startAt: string | undefined): Warning[] =>
+  useGet(
+    '/api/slots/check',
+    { query: { ...visit, startAt: startAt ?? '' } },
+    { fleeting: true, enabled: startAt !== undefined },
+  ).data?.warnings ?? [];
+
+export const useSeriesPreview = (body: NewSeries | undefined): Loaded<SeriesPreview> =>
+  useAnswer(
+    ['series', body],
+    () => api().POST('/api/series/preview', { body: body as NewSeries }),
+    body !== undefined,
+  );
+
+export const useMovePreview = (id: string, body: SeriesMove | undefined): Loaded<SeriesPreview> =>
+  useAnswer(
+    ['series', id, body],
+    () =>
+      api().POST('/api/appointments/{id}/reschedule-following/preview', {
+        ...byId(id),
+        body: body as SeriesMove,
+      }),
+    body !== undefined,
+  );
+
+export const book = async (body: ManualBooking): Promise<string> =>
+  (await save(api().POST('/api/appointments', { body }))).id;
+
+export const bookSeries = async (body: NewSeries): Promise<string> =>
+  (await save(api().POST('/api/series', { body }))).appointments[0]?.id ?? '';
+
+export const act = (
+  id: string,
+  action: 'confirm' | 'complete' | 'no-show' | 'accept-details',
+): Promise<unknown> => save(api().POST(`/api/appointments/{id}/${action}`, byId(id)));
+
+export const editAppointment = (id: string, body: AppointmentEdit): Promise<unknown> =>
+  save(api().PATCH('/api/appointments/{id}', { ...byId(id), body }));
+
+export const moveAppointment = (
+  id: string,
+  following: boolean,
+  { exceptions, ...body }: SeriesMove,
+): Promise<unknown> =>
+  save(
+    following
+      ? api().POST('/api/appointments/{id}/reschedule-following', {
+          ...byId(id),
+          body: { ...body, exceptions },
+        })
+      : api().POST('/api/appointments/{id}/reschedule', { ...byId(id), body }),
+  );
+
+export const cancelAppointment = (id: string, following: boolean, body: Cancellation): Promise<unknown> =>
+  save(
+    api().POST(following ? '/api/appointments/{id}/cancel-following' : '/api/appointments/{id}/cancel', {
+      ...byId(id),
+      body,
+    }),
+  );
+
+export const cancelAppointments = (appointmentIds: string[], inviteToRebook: boolean): Promise<unknown> =>
+  save(api().POST('/api/appointments/cancel', { body: { appointmentIds, inviteToRebook } }));

@@ -1,0 +1,93 @@
+import { dateOf } from '@careslot/core/local-date';
+import type { Appointment } from '@careslot/core/shapes/appointment';
+import type { Location } from '@careslot/core/shapes/location';
+import { type Exceptions, seriesMove } from '@careslot/core/shapes/series';
+import { type JSX, useState } from 'react';
+import { dotted, useFormat } from '../../lib/format';
+import { useLocations } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { useParams } from '../../lib/routes';
+import { CheckField, SelectField } from '../../ui/fields';
+import { FormScreen } from '../../ui/form-screen';
+import { Section } from '../../ui/layout';
+import { LoadedScreen } from '../../ui/loaded-screen';
+import { useLeave } from '../../ui/screen';
+import { byName } from '../../ui/select';
+import { useForm } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { bookingText } from './booking-text';
+import { Scope } from './cancel-sheet';
+import { moveAppointment, useAppointment, useMovePreview, useWarnings } from './queries';
+import { SeriesDates } from './series-dates';
+import { SlotPicker, startOf } from './slot-picker';
+import { visitText } from './visit-text';
+
+function Mover({ appointment, locations }: { appointment: Appointment; locations: Location[] }): JSX.Element {
+  const t = { ...useText(words), ...useText(bookingText), ...useText(visitText) };
+  const leave = useLeave();
+  const format = useFormat();
+  const [following, setFollowing] = useState(false);
+  const form = useForm({
+    shape: seriesMove,
+    values: {
+      date: dateOf(appointment.startAt),
+      time: undefined as string | undefined,
+      locationId: appointment.locationId ?? locations[0]?.id ?? '',
+      notify: true,
+      exceptions: [] as Exceptions,
+    },
+    toRequest: ({ date, time, ...move }) => ({ ...move, startAt: startOf({ date, time }) }),
+    onSubmit: (move) => moveAppointment(appointment.id, following, move).then(leave),
+  });
+  const { date, time, locationId, exceptions } = form.watch();
+  const startAt = startOf({ date, time });
+  const visit = { appointmentId: appointment.id, locationId };
+  const own = useWarnings(visit, startAt);
+  // The following visits move out of the way too, so only their preview knows what clashes.
+  const warnings = following ? [] : own;
+  const preview = useMovePreview(
+    appointment.id,
+    following && startAt ? { startAt, locationId, exceptions, notify: false } : undefined,
+  );
+  return (
+    <FormScreen
+      title={t.reschedule}
+      form={form}
+      submitLabel={warnings.length > 0 && !warnings.includes('overlap') ? t.moveAnyway : t.move}
+    >
+      <Section padded title={dotted(appointment.patient.name, format.dateTime(appointment.startAt))}>
+        {appointment.seriesId && <Scope following={following} onChange={setFollowing} />}
+        {locations.length > 1 && (
+          <SelectField form={form} name="locationId" label={t.location} options={byName(locations)} />
+        )}
+        <SlotPicker
+          {...{ date, time, visit, warnings }}
+          error={time ? undefined : form.errorAt('startAt')}
+          onChange={form.merge}
+        />
+        <CheckField form={form} name="notify" label={t.notify} />
+      </Section>
+      {following && startAt && (
+        <SeriesDates
+          {...{ preview, visit, exceptions }}
+          skippedLabel={t.stays}
+          onChange={(next) => form.set('exceptions', next)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function RescheduleScreen(): JSX.Element {
+  const locations = useLocations().data?.items ?? [];
+  return (
+    <LoadedScreen title={useText(visitText).reschedule} query={useAppointment(useParams<'Reschedule'>().id)}>
+      {(appointment) => (
+        <Mover
+          appointment={appointment}
+          locations={locations.filter(({ id, active }) => active || id === appointment.locationId)}
+        />
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Admission } from '@careslot/core/shapes/account';
+import { type JSX, useEffect, useEffectEvent, useState } from 'react';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { startSession } from '../../lib/session';
+import { useAction } from '../../ui/feedback';
+import { finishGoogle } from './queries';
+import { Forgot, Reset } from './reset';
+import { SecondStep, SignIn } from './sign-in';
+import { SignUp, Verify } from './sign-up';
+import type { Step } from './steps';
+
+/** It has no addresses of its own, so after signing in the app opens wherever its link pointed. */
+export function AuthFlow(): JSX.Element {
+  const [step, goTo] = useState<Step>({ name: 'signIn' });
+  const [remember, setRemember] = useState(false);
+
+  async function admit({ token, ticket }: Admission): Promise<void> {
+    if (token) await startSession({ token, remember });
+    else if (ticket) goTo({ name: 'second', ticket });
+  }
+
+  const [finish] = useAction(async (url?: string | null) => admit((await finishGoogle(url)) ?? {}));
+  const onLink = useEffectEvent(finish);
+  useEffect(() => {
+    Linking.getInitialURL().then(onLink);
+    const subscription = Linking.addEventListener('url', ({ url }) => onLink(url));
+    return () => subscription?.remove();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step.name === 'signIn') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goTo({ name: 'signIn' });
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step.name]);
+
+  const props = { goTo, admit };
+  if (step.name === 'signUp') return <SignUp {...props} />;
+  if (step.name === 'verify') return <Verify {...props} {...step} />;
+  if (step.name === 'forgot') return <Forgot {...props} />;
+  if (step.name === 'reset') return <Reset {...props} {...step} />;
+  if (step.name === 'second') return <SecondStep {...props} {...step} />;
+  return <SignIn {...props} remember={remember} onRemember={setRemember} />;
+}

@@ -1,0 +1,3 @@
+import { defer } from '../../lib/defer';
+
+export const AuthFlow = defer(async () => (await import('./auth-flow')).AuthFlow);

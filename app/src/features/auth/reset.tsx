@@ -1,0 +1,57 @@
+import { passwordReset, resetRequest } from '@careslot/core/shapes/account';
+import type { JSX } from 'react';
+import { useText } from '../../lib/preferences';
+import { TextField } from '../../ui/fields';
+import { Submit } from '../../ui/form-screen';
+import { useForm } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { AuthPage, BackToSignIn, WhereTheCodeIs } from './parts';
+import { requestReset, reset } from './queries';
+import type { StepProps } from './steps';
+import { text } from './text';
+
+export function Forgot({ goTo }: StepProps): JSX.Element {
+  const t = { ...useText(words), ...useText(text) };
+  const form = useForm({
+    shape: resetRequest,
+    values: { email: '' },
+    onSubmit: ({ email }) => requestReset(email).then(() => goTo({ name: 'reset', email })),
+  });
+  return (
+    <AuthPage title={t.resetTitle} lead={t.resetLead} links={<BackToSignIn goTo={goTo} />}>
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        autoComplete="email"
+        label={t.email}
+        onSubmitEditing={form.submit}
+      />
+      <Submit form={form} submitLabel={t.sendCode} />
+    </AuthPage>
+  );
+}
+
+export function Reset({ goTo, admit, email }: StepProps & { email: string }): JSX.Element {
+  const t = useText(text);
+  const form = useForm({
+    shape: passwordReset,
+    values: { email, code: '', password: '' },
+    onSubmit: (answer) => reset(answer).then(admit),
+  });
+  return (
+    <AuthPage title={t.checkEmail} lead={t.codeSent(email)} links={<BackToSignIn goTo={goTo} />}>
+      <WhereTheCodeIs />
+      <TextField form={form} name="code" kind="code" autoFocus label={t.code} />
+      <TextField
+        form={form}
+        name="password"
+        kind="newPassword"
+        label={t.newPassword}
+        hint={t.passwordHint}
+        onSubmitEditing={form.submit}
+      />
+      <Submit form={form} submitLabel={t.setPassword} />
+    </AuthPage>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Admission } from '@careslot/core/shapes/account';
+
+export type Step =
+  | { name: 'signIn' | 'signUp' | 'forgot' }
+  | { name: 'verify'; email: string; password: string }
+  | { name: 'reset'; email: string }
+  | { name: 'second'; ticket: string };
+
+export interface StepProps {
+  goTo(step: Step): void;
+  admit(admission: Admission): Promise<void>;
+}

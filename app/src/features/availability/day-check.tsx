@@ -1,0 +1,65 @@
+import { type LocalDate, timeOf } from '@careslot/core/local-date';
+import { type JSX, useState } from 'react';
+import { useNow, useServices } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { Banner } from '../../ui/badges';
+import { DateInput } from '../../ui/date-input';
+import { emptyDayText } from '../../ui/empty-day-text';
+import { Columns, Section } from '../../ui/layout';
+import { byName, Select } from '../../ui/select';
+import { Load } from '../../ui/states';
+import { words } from '../../ui/words';
+import { usePatientsView } from './queries';
+import { text } from './text';
+
+function Answer({
+  serviceId,
+  locationId,
+  date,
+}: {
+  serviceId: string;
+  locationId: string;
+  date: LocalDate;
+}): JSX.Element {
+  const t = useText(text);
+  const reasons = useText(emptyDayText);
+  return (
+    <Load query={usePatientsView(serviceId, locationId, date)}>
+      {({ slots, reason }) =>
+        reason ? (
+          <Banner message={reasons[reason]} />
+        ) : (
+          <Banner
+            tone="positive"
+            icon="Check"
+            message={`${t.freeTimes(slots.length)}\n${slots.map(timeOf).join('  ')}`}
+          />
+        )
+      }
+    </Load>
+  );
+}
+
+/** Shows a day's slots as the page has them, or says why it has none. */
+export function DayCheck({ locationId }: { locationId: string }): JSX.Element {
+  const t = { ...useText(words), ...useText(text) };
+  const [date, setDate] = useState(useNow().today);
+  const [chosenId, setChosenId] = useState<string>();
+  const services = useServices().data?.items.filter(
+    ({ active, staffOnly, locationIds }) => active && !staffOnly && locationIds.includes(locationId),
+  );
+  const service = services?.find(({ id }) => id === chosenId) ?? services?.[0];
+  return (
+    <Section padded title={t.check}>
+      <Columns>
+        <DateInput label={t.date} value={date} onChange={setDate} />
+        <Select label={t.service} options={byName(services)} value={service?.id} onChange={setChosenId} />
+      </Columns>
+      {service ? (
+        <Answer serviceId={service.id} locationId={locationId} date={date} />
+      ) : (
+        services && <Banner message={t.notOffered} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  title: { en: 'Availability', es: 'Disponibilidad', pt: 'Disponibilidade' },
+  weekly: { en: 'Weekly hours', es: 'Horario semanal', pt: 'Horários da semana' },
+  closed: { en: 'Closed', es: 'Cerrado', pt: 'Fechado' },
+  opens: { en: 'Opens', es: 'Abre', pt: 'Abre' },
+  closes: { en: 'Closes', es: 'Cierra', pt: 'Fecha' },
+  addRange: {
+    en: (day: string) => `Add hours: ${day}`,
+    es: (day: string) => `Añadir horario: ${day}`,
+    pt: (day: string) => `Adicionar horário: ${day}`,
+  },
+  removeRange: {
+    en: (range: string) => `Remove ${range}`,
+    es: (range: string) => `Quitar ${range}`,
+    pt: (range: string) => `Remover ${range}`,
+  },
+  copyDay: {
+    en: (day: string) => `Copy ${day} to other days`,
+    es: (day: string) => `Copiar ${day} a otros días`,
+    pt: (day: string) => `Copiar ${day} para outros dias`,
+  },
+  copy: { en: 'Copy', es: 'Copiar', pt: 'Copiar' },
+  dated: { en: 'Hours for a date', es: 'Horario de una fecha', pt: 'Horário de uma data' },
+  datedNone: {
+    en: 'An extra Saturday, a short day, or a day at another office.',
+    es: 'Un sábado extra, un día corto o un día en otro consultorio.',
+    pt: 'Um sábado extra, um dia curto ou um dia em outro consultório.',
+  },
+  datedNote: {
+    en: "These replace this location's weekly hours on that date.",
+    es: 'Reemplazan el horario semanal de esta ubicación en esa fecha.',
+    pt: 'Eles substituem o horário semanal deste local nessa data.',
+  },
+  useWeekly: { en: 'Use the weekly hours', es: 'Usar el horario semanal', pt: 'Usar o horário semanal' },
+  timeOff: { en: 'Time off', es: 'Ausencias', pt: 'Folgas' },
+  timeOffNone: {
+    en: 'Nothing planned. Holidays and blocked hours go here.',
+    es: 'Nada previsto. Aquí van las vacaciones y las horas bloqueadas.',
+    pt: 'Nada previsto. Férias e horários bloqueados ficam aqui.',
+  },
+  removeTimeOff: { en: 'Remove this time off', es: 'Quitar esta ausencia', pt: 'Remover esta folga' },
+  addTimeOff: { en: 'Add time off', es: 'Añadir ausencia', pt: 'Adicionar folga' },
+  wholeDays: { en: 'Whole days', es: 'Días completos', pt: 'Dias inteiros' },
+  someHours: { en: 'Some hours', es: 'Unas horas', pt: 'Algumas horas' },
+  covered: {
+    en: 'These visits fall in that time',
+    es: 'Estas citas caen en ese periodo',
+    pt: 'Estas consultas caem nesse período',
+  },
+  coveredNote: {
+    en: 'None has been cancelled.',
+    es: 'No se ha cancelado ninguna.',
+    pt: 'Nenhuma foi cancelada.',
+  },
+  inviteBack: {
+    en: 'Invite each patient to book again',
+    es: 'Invitar a cada paciente a agendar de nuevo',
+    pt: 'Convidar cada paciente a agendar de novo',
+  },
+  cancelCovered: {
+    en: (count: number) => `${count === 1 ? 'Cancel this visit' : `Cancel these ${count} visits`}`,
+    es: (count: number) => `${count === 1 ? 'Cancelar esta cita' : `Cancelar estas ${count} citas`}`,
+    pt: (count: number) => `${count === 1 ? 'Cancelar esta consulta' : `Cancelar estas ${count} consultas`}`,
+  },
+  keepCovered: { en: 'Keep them for now', es: 'Conservarlas por ahora', pt: 'Manter por enquanto' },
+  rules: { en: 'Booking rules', es: 'Reglas para agendar', pt: 'Regras de agendamento' },
+  minNoticeMin: { en: 'Minimum notice', es: 'Anticipación mínima', pt: 'Antecedência mínima' },
+  horizonDays: {
+    en: 'Patients can book ahead',
+    es: 'Se puede agendar con hasta',
+    pt: 'É possível agendar com até',
+  },
+  cancelCutoffMin: {
+    en: 'Online changes close before the visit',
+    es: 'Los cambios en línea cierran antes de la cita',
+    pt: 'Alterações on-line fecham antes da consulta',
+  },
+  travelMin: {
+    en: 'Travel between offices',
+    es: 'Traslado entre consultorios',
+    pt: 'Deslocamento entre consultórios',
+  },
+  days: {
+    en: (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`,
+    es: (count: number) => `${count} ${count === 1 ? 'día' : 'días'}`,
+    pt: (count: number) => `${count} ${count === 1 ? 'dia' : 'dias'}`,
+  },
+  check: {
+    en: 'What patients see on a day',
+    es: 'Lo que ven los pacientes un día',
+    pt: 'O que os pacientes veem em um dia',
+  },
+  freeTimes: {
+    en: (count: number) => `Free times: ${count}`,
+    es: (count: number) => `Horarios libres: ${count}`,
+    pt: (count: number) => `Horários livres: ${count}`,
+  },
+  notOffered: {
+    en: 'No service on your page is offered at this location.',
+    es: 'Ningún servicio de tu página se ofrece en esta ubicación.',
+    pt: 'Nenhum serviço da sua página é oferecido neste local.',
+  },
+  noLocation: {
+    en: 'Add a location to set its hours.',
+    es: 'Añade una ubicación para definir su horario.',
+    pt: 'Adicione um local para definir os horários.',
+  },
+} satisfies Text;

@@ -1,0 +1,71 @@
+import { languageNames, languages } from '@careslot/core/language';
+import { profileChanges } from '@careslot/core/shapes/profile';
+import type { JSX } from 'react';
+import { saveProfile, useProfile, useRegions } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { CheckField, SelectField, TextField } from '../../ui/fields';
+import { FormScreen } from '../../ui/form-screen';
+import { Card, Columns, Section } from '../../ui/layout';
+import { useLeave } from '../../ui/screen';
+import { useForm } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { SlugField, useSlugCheck } from './slug-field';
+import { text } from './text';
+import { ZoneField } from './zone-field';
+
+export function EditProfileScreen(): JSX.Element {
+  const t = { ...useText(words), ...useText(text) };
+  const leave = useLeave();
+  const { name, specialty, slug, bio, publicPhone, licenceNumber, hidePrices, timezone, country, language } =
+    useProfile();
+  const form = useForm({
+    shape: profileChanges,
+    values: {
+      name,
+      specialty,
+      slug: slug ?? '',
+      bio,
+      publicPhone,
+      licenceNumber,
+      hidePrices,
+      timezone,
+      country,
+      language,
+    },
+    onSubmit: (changes) => saveProfile(changes).then(leave),
+  });
+  const countries = useRegions().data?.countries ?? [{ code: country, name: country }];
+  return (
+    <FormScreen title={t.editProfile} form={form}>
+      <Card padded>
+        <Columns min={220}>
+          <TextField form={form} name="name" kind="name" label={t.name} />
+          <TextField form={form} name="specialty" label={t.specialty} />
+        </Columns>
+        <TextField form={form} name="bio" kind="lines" label={t.bio} />
+        <Columns min={220}>
+          <TextField form={form} name="publicPhone" kind="phone" label={t.publicPhone} />
+          <TextField form={form} name="licenceNumber" label={t.licence} />
+        </Columns>
+        <SlugField form={form} check={useSlugCheck(form.watch('slug'))} />
+        <CheckField form={form} name="hidePrices" label={t.hidePrices} />
+      </Card>
+      <Section padded title={t.region}>
+        <ZoneField form={form} onCountry={(code) => form.set('country', code)} />
+        <SelectField
+          form={form}
+          name="country"
+          label={t.country}
+          options={countries.map((option) => ({ value: option.code, label: option.name }))}
+        />
+        <SelectField
+          form={form}
+          name="language"
+          label={t.language}
+          hint={t.languageHint}
+          options={languages.map((value) => ({ value, label: languageNames[value] }))}
+        />
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,13 @@
+import { api, asUpload, save } from '../../lib/api';
+import { type Loaded, type Reply, useGet } from '../../lib/queries';
+
+export const usePreviewUrl = (): Loaded<{ url: string }> =>
+  useGet('/api/page-preview', undefined, { fleeting: true });
+
+export const useSlugAnswer = (slug: string): Reply<'/api/slug-check'> | undefined =>
+  useGet('/api/slug-check', { query: { slug } }, { fleeting: true, enabled: slug !== '' }).data;
+
+export const savePhoto = (photo: Blob): Promise<unknown> =>
+  save(api().PUT('/api/profile/photo', asUpload(photo)));
+
+export const removePhoto = (): Promise<unknown> => save(api().DELETE('/api/profile/photo'));

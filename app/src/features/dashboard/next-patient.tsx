@@ -1,0 +1,48 @@
+import { formatDuration } from '@careslot/core/date-wording';
+import { dateOf, MINUTE_MS, timeOf } from '@careslot/core/local-date';
+import type { Appointment } from '@careslot/core/shapes/appointment';
+import { radius, space } from '@careslot/core/tokens';
+import type { JSX } from 'react';
+import { dotted, useFormat } from '../../lib/format';
+import { useNow } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { useGo } from '../../lib/routes';
+import { Touch } from '../../ui/button';
+import { Inline, Stack } from '../../ui/layout';
+import { Icon, Text } from '../../ui/text';
+import { useColours } from '../../ui/theme';
+import { text } from './text';
+
+export function NextPatient({ visit }: { visit: Appointment }): JSX.Element {
+  const t = useText(text);
+  const format = useFormat();
+  const go = useGo();
+  const { accent } = useColours();
+  const { nowMs, today } = useNow();
+  const waitMin = Math.ceil((Date.parse(visit.startAt) - nowMs) / MINUTE_MS);
+  const soon = waitMin > 0 ? t.nextIn(formatDuration(waitMin)) : t.now;
+  return (
+    <Touch
+      onPress={() => go.navigate('Appointment', { id: visit.id })}
+      style={{ backgroundColor: accent, borderRadius: radius.lg, padding: space.xl, gap: space.sm }}
+    >
+      <Text variant="label" colour="onAccent">
+        {dateOf(visit.startAt) === today ? soon : t.nextOn(format.date(dateOf(visit.startAt)))}
+      </Text>
+      <Inline gap="lg">
+        <Text variant="display" colour="onAccent" figures style={{ flexShrink: 0 }}>
+          {timeOf(visit.startAt)}
+        </Text>
+        <Stack grow gap="none">
+          <Text variant="title" colour="onAccent">
+            {visit.patient.name}
+          </Text>
+          <Text variant="caption" colour="onAccent">
+            {dotted(visit.serviceName, visit.locationName)}
+          </Text>
+        </Stack>
+        <Icon name="ChevronRight" colour="onAccent" />
+      </Inline>
+    </Touch>
+  );
+}

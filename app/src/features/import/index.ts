@@ -1,0 +1,5 @@
+import { defer } from '../../lib/defer';
+
+export const importScreens = {
+  Import: defer(async () => (await import('./import-screen')).ImportScreen),
+};

@@ -1,0 +1,97 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  title: { en: 'Integrations', es: 'Integraciones', pt: 'Integrações' },
+  google: { en: 'Google Calendar', es: 'Google Calendar', pt: 'Google Agenda' },
+  googleLead: {
+    en: 'Your appointments appear in your calendar, and its events block times on your page.',
+    es: 'Tus citas aparecen en tu calendario, y sus eventos bloquean horarios en tu página.',
+    pt: 'Suas consultas aparecem na sua agenda, e os eventos dela bloqueiam horários na sua página.',
+  },
+  googleMissing: {
+    en: 'Whoever runs this server must set GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET.',
+    es: 'Quien administra este servidor debe definir GOOGLE_CLIENT_ID y GOOGLE_CLIENT_SECRET.',
+    pt: 'Quem administra este servidor precisa definir GOOGLE_CLIENT_ID e GOOGLE_CLIENT_SECRET.',
+  },
+  connect: { en: 'Connect Google Calendar', es: 'Conectar Google Calendar', pt: 'Conectar o Google Agenda' },
+  connected: { en: 'Connected', es: 'Conectado', pt: 'Conectado' },
+  notConnected: { en: 'Not connected', es: 'Sin conectar', pt: 'Não conectado' },
+  needsAttention: { en: 'Needs attention', es: 'Requiere atención', pt: 'Precisa de atenção' },
+  lastSync: {
+    en: (when: string) => `Last sync: ${when}`,
+    es: (when: string) => `Última sincronización: ${when}`,
+    pt: (when: string) => `Última sincronização: ${when}`,
+  },
+  target: { en: 'Appointments go to', es: 'Las citas se guardan en', pt: 'As consultas vão para' },
+  checked: {
+    en: 'Calendars checked for clashes',
+    es: 'Calendarios que bloquean horarios',
+    pt: 'Agendas que bloqueiam horários',
+  },
+  disconnect: { en: 'Disconnect', es: 'Desconectar', pt: 'Desconectar' },
+  disconnectBody: {
+    en: "Upcoming appointments are removed from Google, and Careslot's access is revoked. They stay in Careslot.",
+    es: 'Las próximas citas se quitan de Google y se revoca el acceso de Careslot. Se conservan en Careslot.',
+    pt: 'As próximas consultas saem do Google e o acesso do Careslot é revogado. Elas continuam no Careslot.',
+  },
+  denied: {
+    en: 'Google Calendar was not connected',
+    es: 'No se conectó Google Calendar',
+    pt: 'O Google Agenda não foi conectado',
+  },
+  on: { en: 'Working', es: 'Activo', pt: 'Ativo' },
+  notSetUp: { en: 'Not set up', es: 'Sin configurar', pt: 'Não configurado' },
+  sendWhatsApp: {
+    en: 'Send messages by WhatsApp',
+    es: 'Enviar mensajes por WhatsApp',
+    pt: 'Enviar mensagens por WhatsApp',
+  },
+  not_set_up: {
+    en: "Whoever runs this server must set the WHATSAPP_ settings. Until then, send tomorrow's reminders with one tap each.",
+    es: 'Quien administra este servidor debe definir los ajustes WHATSAPP_. Mientras tanto, envía los recordatorios de mañana con un toque.',
+    pt: 'Quem administra este servidor precisa definir as configurações WHATSAPP_. Até lá, envie os lembretes de amanhã com um toque.',
+  },
+  not_submitted: {
+    en: 'The message templates have not been submitted. The command is: careslot whatsapp-templates',
+    es: 'Aún no se enviaron las plantillas. El comando es: careslot whatsapp-templates',
+    pt: 'Os modelos ainda não foram enviados. O comando é: careslot whatsapp-templates',
+  },
+  pending: {
+    en: 'WhatsApp is reviewing the message templates.',
+    es: 'WhatsApp está revisando las plantillas.',
+    pt: 'O WhatsApp está analisando os modelos.',
+  },
+  rejected: {
+    en: 'WhatsApp has rejected or paused the message templates.',
+    es: 'WhatsApp rechazó o pausó las plantillas.',
+    pt: 'O WhatsApp recusou ou pausou os modelos.',
+  },
+  approved: {
+    en: 'The message templates are approved.',
+    es: 'Las plantillas están aprobadas.',
+    pt: 'Os modelos estão aprovados.',
+  },
+  tomorrow: { en: "Tomorrow's patients", es: 'Pacientes de mañana', pt: 'Pacientes de amanhã' },
+  emailOn: {
+    en: 'Confirmations and reminders are delivered.',
+    es: 'Las confirmaciones y los recordatorios se entregan.',
+    pt: 'Confirmações e lembretes são entregues.',
+  },
+  emailOff: {
+    en: 'Mail stays in the local outbox until SMTP_URL and MAIL_FROM are set on the server.',
+    es: 'El correo se queda en la bandeja local hasta definir SMTP_URL y MAIL_FROM en el servidor.',
+    pt: 'Os e-mails ficam na caixa local até definir SMTP_URL e MAIL_FROM no servidor.',
+  },
+  push: { en: 'Push to a closed app', es: 'Avisos con la app cerrada', pt: 'Avisos com o app fechado' },
+  pushOn: {
+    en: 'Alerts reach your phone even when the app is closed.',
+    es: 'Los avisos llegan a tu teléfono aunque la app esté cerrada.',
+    pt: 'Os avisos chegam ao celular mesmo com o app fechado.',
+  },
+  pushOff: {
+    en: 'Alerts arrive only while the app is open, until FCM_CREDENTIALS_FILE is set on the server.',
+    es: 'Los avisos solo llegan con la app abierta hasta definir FCM_CREDENTIALS_FILE en el servidor.',
+    pt: 'Os avisos só chegam com o app aberto até definir FCM_CREDENTIALS_FILE no servidor.',
+  },
+  others: { en: 'Email and push', es: 'Correo y avisos', pt: 'E-mail e avisos' },
+} satisfies Text;

@@ -1,0 +1,108 @@
+import { id as idShape } from '@careslot/core/shapes/fields';
+import { type Location, locationFields } from '@careslot/core/shapes/location';
+import { profileFields } from '@careslot/core/shapes/profile';
+import type { Service } from '@careslot/core/shapes/service';
+import { array, object } from '@careslot/core/shapes/shape';
+import { type JSX, useRef } from 'react';
+import { saveProfile, useLocations, useProfile, useServices } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { useGo, useParams } from '../../lib/routes';
+import { DeleteOrDeactivate } from '../../ui/delete-or-deactivate';
+import { CheckField, PillsField, TextField } from '../../ui/fields';
+import { FormScreen } from '../../ui/form-screen';
+import { Card } from '../../ui/layout';
+import { retireText } from '../../ui/retire-text';
+import { Screen, useLeave } from '../../ui/screen';
+import { byName } from '../../ui/select';
+import { Waiting } from '../../ui/states';
+import { useForm } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { deactivateLocation, deleteLocation, offerAt, saveLocation } from './queries';
+import { text } from './text';
+
+const shape = object({ ...locationFields, travelMin: profileFields.travelMin, serviceIds: array(idShape) });
+
+function Editor({
+  location,
+  hasOtherOffice,
+  services,
+}: {
+  location?: Location;
+  hasOtherOffice: boolean;
+  services: Service[];
+}): JSX.Element {
+  const t = { ...useText(words), ...useText(retireText), ...useText(text) };
+  const go = useGo();
+  const leave = useLeave();
+  const profile = useProfile();
+  // If a later call fails, trying again edits the location that the first one made.
+  const savedId = useRef(location?.id);
+  const { name = '', address, isOnline = false, meetingUrl, active = true } = location ?? {};
+  const form = useForm({
+    shape,
+    values: {
+      name,
+      address,
+      isOnline,
+      meetingUrl,
+      active,
+      travelMin: profile.travelMin,
+      serviceIds: location ? [] : services.map(({ id }) => id),
+    },
+    async onSubmit({ travelMin, serviceIds, ...fields }) {
+      const { id } = await saveLocation(savedId.current, fields);
+      savedId.current = id;
+      if (travelMin !== profile.travelMin) await saveProfile({ travelMin });
+      for (const service of services) if (serviceIds.includes(service.id)) await offerAt(id, service);
+      if (location) leave();
+      else go.replace('WeeklyHours', { id });
+    },
+  });
+  const online = form.watch('isOnline');
+  return (
+    <FormScreen title={location ? t.editLocation : t.newLocation} form={form}>
+      <Card padded>
+        <TextField form={form} name="name" label={t.name} />
+        <CheckField form={form} name="isOnline" label={t.online} />
+        {online && (
+          <TextField form={form} name="meetingUrl" kind="url" label={t.meetingUrl} hint={t.meetingHint} />
+        )}
+        {!online && <TextField form={form} name="address" kind="lines" label={t.address} />}
+        {!online && hasOtherOffice && (
+          <TextField form={form} name="travelMin" kind="number" label={t.travel} hint={t.travelHint} />
+        )}
+        {!location && services.length > 0 && (
+          <PillsField form={form} name="serviceIds" label={t.offered} options={byName(services)} />
+        )}
+        <CheckField form={form} name="active" label={t.active} />
+      </Card>
+      {location && (
+        <DeleteOrDeactivate
+          record={location}
+          onDelete={() => deleteLocation(location.id)}
+          onDeactivate={() => deactivateLocation(location.id)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function EditLocationScreen(): JSX.Element {
+  const t = useText(text);
+  const { id } = useParams<'EditLocation'>();
+  const [services, locations] = [useServices(), useLocations()];
+  if (!services.data || !locations.data)
+    return (
+      <Screen title={t.title}>
+        <Waiting query={services.data ? locations : services} />
+      </Screen>
+    );
+  const { items } = locations.data;
+  return (
+    <Editor
+      location={items.find((location) => location.id === id)}
+      hasOtherOffice={items.some((other) => other.id !== id && !other.isOnline)}
+      services={services.data.items}
+    />
+  );
+}

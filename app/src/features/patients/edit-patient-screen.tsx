@@ -1,0 +1,88 @@
+import { languageNames, languages } from '@careslot/core/language';
+import { newPatient, type Patient } from '@careslot/core/shapes/patient';
+import type { JSX } from 'react';
+import { useIsOwner } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { useGo, useParams } from '../../lib/routes';
+import { CheckField, SelectField, TextField } from '../../ui/fields';
+import { FormScreen } from '../../ui/form-screen';
+import { Card, Columns } from '../../ui/layout';
+import { LoadedScreen } from '../../ui/loaded-screen';
+import { useLeave } from '../../ui/screen';
+import { useForm } from '../../ui/use-form';
+import { blankPatient, ContactFields } from './patient-fields';
+import { addPatient, editPatient, usePatient } from './queries';
+import { text } from './text';
+
+/** Puts in the dashes, which a number pad doesn't have. */
+const asDate = (typed: string): string =>
+  typed
+    .replace(/\D/g, '')
+    .slice(0, 8)
+    .replace(/^(\d{4})(\d{1,2})/, '$1-$2')
+    .replace(/^(.{7})(\d)/, '$1-$2');
+
+function Editor({ patient }: { patient?: Patient }): JSX.Element {
+  const t = useText(text);
+  const go = useGo();
+  const leave = useLeave();
+  const isOwner = useIsOwner();
+  const { name, phone, email, consentWhatsApp, consentEmail } = patient ?? blankPatient;
+  const form = useForm({
+    shape: newPatient,
+    values: {
+      name,
+      phone,
+      email,
+      consentWhatsApp,
+      consentEmail,
+      birthDate: patient?.birthDate,
+      notes: patient?.notes,
+      language: patient?.language ?? null,
+      blocked: patient?.blocked ?? false,
+    },
+    onSubmit: async (fields) =>
+      patient
+        ? editPatient(patient.id, fields).then(leave)
+        : go.replace('Patient', { id: (await addPatient(fields)).id }),
+  });
+  const spoken = [
+    { value: null, label: t.practiceLanguage },
+    ...languages.map((value) => ({ value, label: languageNames[value] })),
+  ];
+  return (
+    <FormScreen title={patient ? t.editPatient : t.newPatient} form={form}>
+      <Card padded>
+        <ContactFields form={form} />
+      </Card>
+      <Card padded>
+        <Columns min={220}>
+          <TextField
+            form={form}
+            name="birthDate"
+            kind="number"
+            tidy={asDate}
+            label={t.birthDate}
+            hint={t.birthHint}
+          />
+          <SelectField form={form} name="language" label={t.language} options={spoken} />
+        </Columns>
+        {isOwner && <TextField form={form} name="notes" kind="lines" label={t.notes} hint={t.notesHint} />}
+        <CheckField form={form} name="blocked" label={t.blocked} hint={t.blockedHint} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function EditPatientScreen(): JSX.Element {
+  const t = useText(text);
+  const { id } = useParams<'EditPatient'>();
+  const query = usePatient(id);
+  return id ? (
+    <LoadedScreen title={t.editPatient} query={query}>
+      {(patient) => <Editor patient={patient} />}
+    </LoadedScreen>
+  ) : (
+    <Editor />
+  );
+}

@@ -1,0 +1,35 @@
+import type { JSX } from 'react';
+import { useText } from '../../lib/preferences';
+import { CheckField, TextField } from '../../ui/fields';
+import { Columns, Stack } from '../../ui/layout';
+import type { Form } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { text } from './text';
+
+export const blankPatient = {
+  name: '',
+  phone: '' as string | null,
+  email: '' as string | null,
+  consentWhatsApp: false,
+  consentEmail: false,
+};
+
+export function ContactFields<Values extends typeof blankPatient>(props: {
+  form: Form<Values>;
+}): JSX.Element {
+  const t = { ...useText(words), ...useText(text) };
+  const form = props.form as unknown as Form<typeof blankPatient>;
+  return (
+    <>
+      <TextField form={form} name="name" kind="name" label={t.name} />
+      <Columns min={220}>
+        <TextField form={form} name="phone" kind="phone" label={t.phone} />
+        <TextField form={form} name="email" kind="email" label={t.email} />
+      </Columns>
+      <Stack gap="none">
+        <CheckField form={form} name="consentWhatsApp" label={t.consentWhatsApp} />
+        <CheckField form={form} name="consentEmail" label={t.consentEmail} />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { dateOf } from '@careslot/core/local-date';
+import { formatPhone } from '@careslot/core/phone';
+import type { PatientDetail } from '@careslot/core/shapes/patient';
+import type { JSX } from 'react';
+import { useFormat } from '../../lib/format';
+import { useIsOwner } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { useGo, useParams } from '../../lib/routes';
+import { Avatar, Banner, Chip } from '../../ui/badges';
+import { Button, IconButton } from '../../ui/button';
+import { confirm } from '../../ui/feedback';
+import { Card, Columns, Inline, Section, Stack } from '../../ui/layout';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Load } from '../../ui/states';
+import { Heading } from '../../ui/text';
+import { VisitRow } from '../../ui/visit-row';
+import { words } from '../../ui/words';
+import { PatientChannels } from '../reminders';
+import { ContactButtons } from './contact-buttons';
+import { declineErasure, deletePatient, editPatient, useHistory, usePatient } from './queries';
+import { text } from './text';
+
+function History({ patientId }: { patientId: string }): JSX.Element {
+  const t = useText(text);
+  const history = useHistory(patientId);
+  return (
+    <Section title={t.history}>
+      <Load query={history}>
+        {(visits) =>
+          visits.length > 0 ? (
+            visits.map((visit) => <VisitRow key={visit.id} visit={visit} titledBy="date" />)
+          ) : (
+            <Row title={t.noHistory} />
+          )
+        }
+      </Load>
+      {history.hasMore && <Row title={t.older} onPress={history.loadMore} />}
+    </Section>
+  );
+}
+
+function Detail({ patient }: { patient: PatientDetail }): JSX.Element {
+  const t = { ...useText(words), ...useText(text) };
+  const format = useFormat();
+  const go = useGo();
+  const isOwner = useIsOwner();
+  const { id, name, phone, email, birthDate, notes, erasureRequestedAt } = patient;
+  async function remove(): Promise<void> {
+    if (!(await confirm({ title: t.deleteQuestion(name), body: t.deleteBody, yes: t.delete, danger: true })))
+      return;
+    await deletePatient(id);
+    go.reset({ routes: [{ name: 'Patients' }] });
+  }
+  return (
+    <Columns min={400} gap="xl">
+      <Stack gap="xl">
+        {erasureRequestedAt && (
+          <Banner
+            icon="Trash2"
+            message={t.erasureAsked(format.date(dateOf(erasureRequestedAt), 'dayMonthYear'))}
+          >
+            {isOwner && <Button small look="plain" label={t.deletePatient} onPress={remove} />}
+            {isOwner && <Button small look="plain" label={t.keepRecord} onPress={() => declineErasure(id)} />}
+          </Banner>
+        )}
+        <Card padded>
+          <Inline gap="lg">
+            <Avatar name={name} size={56} />
+            <Stack grow gap="xs">
+              <Heading variant="title">{name}</Heading>
+              <Inline wrap gap="xs">
+                <Chip label={t.visits(patient.completedCount)} />
+                <Chip
+                  label={t.noShows(patient.noShowCount)}
+                  tone={patient.noShowCount > 0 ? 'danger' : 'neutral'}
+                />
+                {patient.blocked && <Chip label={t.blocked} tone="warning" />}
+              </Inline>
+            </Stack>
+          </Inline>
+          <ContactButtons phone={phone} email={email} />
+        </Card>
+        <Section title={t.details}>
+          {phone && <Row icon="Phone" title={formatPhone(phone)} />}
+          {email && <Row icon="Mail" title={email} />}
+          {birthDate && (
+            <Row icon="Calendar" title={format.date(birthDate, 'dayMonthYear')} detail={t.birthDate} />
+          )}
+          {notes && <Row icon="Pencil" title={notes} detail={t.notes} />}
+        </Section>
+        <PatientChannels patient={patient} onChange={(consent) => editPatient(id, consent)} />
+      </Stack>
+      <Stack gap="xl">
+        <History patientId={id} />
+        {isOwner && (
+          <Section>
+            <Row icon="History" title={t.audit} onPress={() => go.navigate('Audit', { patientId: id })} />
+            <Row danger icon="Trash2" title={t.deletePatient} onPress={remove} />
+          </Section>
+        )}
+      </Stack>
+    </Columns>
+  );
+}
+
+export function PatientScreen(): JSX.Element {
+  const t = { ...useText(words), ...useText(text) };
+  const go = useGo();
+  const { id } = useParams<'Patient'>();
+  const query = usePatient(id);
+  return (
+    <Screen
+      wide
+      title={t.patient}
+      query={query}
+      add={{ label: t.book, onPress: () => go.push('Book', { patientId: id }) }}
+      actions={
+        <IconButton icon="Pencil" label={t.editPatient} onPress={() => go.navigate('EditPatient', { id })} />
+      }
+    >
+      <Load query={query}>{(patient) => <Detail patient={patient} />}</Load>
+    </Screen>
+  );
+}

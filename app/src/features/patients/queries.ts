@@ -1,0 +1,53 @@
+import type { Appointment } from '@careslot/core/shapes/appointment';
+import type { DuplicatePair } from '@careslot/core/shapes/import';
+import type { NewPatient, Patient, PatientChanges, PatientDetail } from '@careslot/core/shapes/patient';
+import { api, byId, reply, save } from '../../lib/api';
+import { type Loaded, type Paged, type Reply, useGet, usePaged } from '../../lib/queries';
+import { useDebounced } from '../../lib/use-debounced';
+import { files } from '../../platform/files';
+
+const SEARCH_DELAY_MS = 80;
+
+export function usePatients(typed: string): Paged<Patient> {
+  const q = useDebounced(typed.trim(), SEARCH_DELAY_MS);
+  return usePaged('/api/patients', q ? { q } : undefined, { fleeting: q !== '', keepPrevious: true });
+}
+
+export const usePatient = (id: string | undefined): Loaded<PatientDetail> =>
+  useGet('/api/patients/{id}', { path: { id: id ?? '' } }, { enabled: id !== undefined });
+
+export const useHistory = (patientId: string): Paged<Appointment> =>
+  usePaged('/api/appointments', { patientId, order: 'desc', limit: 20 });
+
+export const useDuplicates = (enabled = true): Loaded<{ items: DuplicatePair[] }> =>
+  useGet('/api/duplicates', undefined, { enabled });
+
+export const useMergePreview = (id: string, otherId: string): Loaded<Reply<'/api/patients/{id}/merge'>> =>
+  useGet(
+    '/api/patients/{id}/merge',
+    { path: { id }, query: { otherId } },
+    { fleeting: true, keepPrevious: true },
+  );
+
+export const addPatient = (body: NewPatient): Promise<Patient> => save(api().POST('/api/patients', { body }));
+export const editPatient = (id: string, body: PatientChanges): Promise<Patient> =>
+  save(api().PATCH('/api/patients/{id}', { ...byId(id), body }));
+export const deletePatient = (id: string): Promise<unknown> =>
+  save(api().DELETE('/api/patients/{id}', byId(id)));
+export const declineErasure = (id: string): Promise<unknown> =>
+  save(api().DELETE('/api/patients/{id}/erasure-request', byId(id)));
+export const mergePatients = (id: string, otherId: string): Promise<unknown> =>
+  save(api().POST('/api/patients/{id}/merge', { ...byId(id), body: { otherId } }));
+export const markDifferent = (id: string): Promise<unknown> =>
+  save(api().DELETE('/api/duplicates/{id}', byId(id)));
+
+const downloads = {
+  patients: ['/api/patients/export', 'patients.csv'],
+  appointments: ['/api/appointments/export', 'appointments.csv'],
+  everything: ['/api/export', 'careslot.json'],
+} as const;
+
+export async function download(what: keyof typeof downloads): Promise<void> {
+  const [path, name] = downloads[what];
+  await files.save(name, await reply(api().GET(path, { parseAs: 'blob' })));
+}

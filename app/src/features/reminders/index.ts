@@ -1,0 +1,12 @@
+import { defer } from '../../lib/defer';
+
+export { MessageLog } from './message-log';
+export { OutboxBanner } from './outbox-banner';
+export { PatientChannels } from './patient-channels';
+export { saveSwitches, useMessageSettings } from './queries';
+export { Unreached } from './unreached';
+
+export const reminderScreens = {
+  Reminders: defer(async () => (await import('./reminders-screen')).RemindersScreen),
+  Tomorrow: defer(async () => (await import('./tomorrow-screen')).TomorrowScreen),
+};

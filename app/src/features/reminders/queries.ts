@@ -1,0 +1,34 @@
+import type { LocalDate } from '@careslot/core/local-date';
+import type { Appointment } from '@careslot/core/shapes/appointment';
+import type { MessageSettings, PatientChannels, ReminderRule } from '@careslot/core/shapes/messages';
+import { api, byId, save } from '../../lib/api';
+import { type Loaded, useGet } from '../../lib/queries';
+
+type Switches = Partial<
+  Pick<MessageSettings, 'whatsAppEnabled' | 'discreet' | 'pushBooked' | 'pushCancelled' | 'pushRescheduled'>
+>;
+
+export const useMessageSettings = (): Loaded<MessageSettings> => useGet('/api/message-settings');
+export const useRules = (): Loaded<{ rules: ReminderRule[] }> => useGet('/api/reminder-rules');
+
+export const useChannels = (id: string, appointmentId?: string): PatientChannels | undefined =>
+  useGet('/api/patients/{id}/channels', { path: { id }, query: { appointmentId } }).data;
+
+export const useConfirmedOn = (date: LocalDate): Loaded<{ items: Appointment[] }> =>
+  useGet('/api/appointments', { query: { from: date, to: date, status: 'confirmed', limit: 500 } });
+
+/** Gives each appointment's prefilled WhatsApp link. They are fetched ahead, since a browser opens one only on a tap. */
+export function useWhatsAppLinks(
+  query: { date: LocalDate } | { appointmentId: string },
+  enabled = true,
+): (appointmentId: string) => string | undefined {
+  const links = useGet('/api/manual-messages', { query }, { enabled }).data?.items;
+  return (id) => links?.find(({ appointmentId }) => appointmentId === id)?.whatsAppUrl;
+}
+
+export const saveSwitches = (body: Switches): Promise<unknown> =>
+  save(api().PATCH('/api/message-settings', { body }));
+export const saveRules = (body: { rules: ReminderRule[] }): Promise<unknown> =>
+  save(api().PUT('/api/reminder-rules', { body }));
+export const markComing = (id: string): Promise<unknown> =>
+  save(api().POST('/api/appointments/{id}/confirm', byId(id)));

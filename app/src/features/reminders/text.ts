@@ -1,0 +1,89 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  title: { en: 'Reminders and alerts', es: 'Recordatorios y avisos', pt: 'Lembretes e avisos' },
+  before: {
+    en: (span: string) => `${span} before`,
+    es: (span: string) => `${span} antes`,
+    pt: (span: string) => `${span} antes`,
+  },
+  days: {
+    en: (count: number) => `${count} days`,
+    es: (count: number) => `${count} días`,
+    pt: (count: number) => `${count} dias`,
+  },
+  reminder: { en: 'Reminder', es: 'Recordatorio', pt: 'Lembrete' },
+  channels: { en: 'Channels', es: 'Canales', pt: 'Canais' },
+  addRule: { en: 'Add a reminder', es: 'Añadir un recordatorio', pt: 'Adicionar um lembrete' },
+  removeRule: { en: 'Remove this reminder', es: 'Quitar este recordatorio', pt: 'Remover este lembrete' },
+  suggestion: {
+    en: 'The 24-hour reminder arrives just as online cancellation closes. One at three days leaves patients time to free the slot.',
+    es: 'El recordatorio de 24 horas llega justo cuando cierra la cancelación en línea. Uno a los tres días deja tiempo para liberar el horario.',
+    pt: 'O lembrete de 24 horas chega quando o cancelamento on-line fecha. Um com três dias dá tempo de liberar o horário.',
+  },
+  addThreeDays: {
+    en: 'Add one three days before',
+    es: 'Añadir uno tres días antes',
+    pt: 'Adicionar um três dias antes',
+  },
+  quiet: {
+    en: 'WhatsApp is quiet from 22:00 to 07:00. A reminder due then goes at 21:00.',
+    es: 'WhatsApp no envía de 22:00 a 07:00. Un recordatorio de esas horas sale a las 21:00.',
+    pt: 'O WhatsApp não envia das 22:00 às 07:00. Um lembrete desse período sai às 21:00.',
+  },
+  notifyMe: { en: 'Notify me of', es: 'Avisarme de', pt: 'Avisar-me de' },
+  pushBooked: { en: 'New bookings', es: 'Citas nuevas', pt: 'Novos agendamentos' },
+  pushCancelled: { en: 'Cancellations', es: 'Cancelaciones', pt: 'Cancelamentos' },
+  pushRescheduled: { en: 'Moves', es: 'Cambios de horario', pt: 'Remarcações' },
+  discreet: { en: 'Discreet', es: 'Modo discreto', pt: 'Modo discreto' },
+  discreetDetail: {
+    en: 'No names or services in notifications or calendar events.',
+    es: 'Sin nombres ni servicios en notificaciones ni en eventos del calendario.',
+    pt: 'Sem nomes nem serviços nas notificações e nos eventos da agenda.',
+  },
+  log: { en: 'Reminders', es: 'Recordatorios', pt: 'Lembretes' },
+  notices: { en: 'Messages to the patient', es: 'Mensajes al paciente', pt: 'Mensagens ao paciente' },
+  scheduled: { en: 'Scheduled', es: 'Programado', pt: 'Programado' },
+  sent: { en: 'Sent', es: 'Enviado', pt: 'Enviado' },
+  failed: { en: 'Failed', es: 'Falló', pt: 'Falhou' },
+  skipped: { en: 'Skipped', es: 'Omitido', pt: 'Não enviado' },
+  patientChannels: { en: 'Messages', es: 'Mensajes', pt: 'Mensagens' },
+  unreached: {
+    en: 'No message reaches this patient, so they have not been told.',
+    es: 'Ningún mensaje le llega a este paciente, así que no se le ha avisado.',
+    pt: 'Nenhuma mensagem chega a este paciente, então ele não foi avisado.',
+  },
+  call: { en: 'Call', es: 'Llamar', pt: 'Ligar' },
+  write: { en: 'Write on WhatsApp', es: 'Escribir por WhatsApp', pt: 'Escrever no WhatsApp' },
+  tomorrow: { en: 'Tomorrow', es: 'Mañana', pt: 'Amanhã' },
+  notConfirmed: { en: 'Not yet confirmed', es: 'Sin confirmar', pt: 'Sem confirmar' },
+  cannotCome: { en: "Can't come", es: 'No pueden asistir', pt: 'Não podem ir' },
+  coming: { en: 'Coming', es: 'Asistirán', pt: 'Vão comparecer' },
+  tomorrowNote: {
+    en: 'The WhatsApp button opens your own WhatsApp with the reminder written. The tick records that they are coming.',
+    es: 'El botón de WhatsApp abre tu propio WhatsApp con el recordatorio escrito. La marca anota que asistirá.',
+    pt: 'O botão do WhatsApp abre o seu próprio WhatsApp com o lembrete pronto. O visto anota que a pessoa vai.',
+  },
+  remind: {
+    en: (name: string) => `Remind ${name} on WhatsApp`,
+    es: (name: string) => `Recordar a ${name} por WhatsApp`,
+    pt: (name: string) => `Lembrar ${name} pelo WhatsApp`,
+  },
+  confirm: {
+    en: (name: string) => `${name} is coming`,
+    es: (name: string) => `${name} asistirá`,
+    pt: (name: string) => `${name} vai comparecer`,
+  },
+  nobody: { en: 'No appointments tomorrow', es: 'No hay citas mañana', pt: 'Nenhuma consulta amanhã' },
+} satisfies Text;
+
+export const kindText = {
+  reminder: { en: 'Reminder', es: 'Recordatorio', pt: 'Lembrete' },
+  booked: { en: 'Confirmation', es: 'Confirmación', pt: 'Confirmação' },
+  rescheduled: { en: 'Change', es: 'Cambio', pt: 'Alteração' },
+  cancelled: { en: 'Cancellation', es: 'Cancelación', pt: 'Cancelamento' },
+  rebook: { en: 'Cancellation', es: 'Cancelación', pt: 'Cancelamento' },
+  offer: { en: 'Earlier time', es: 'Horario más temprano', pt: 'Horário mais cedo' },
+  recall: { en: 'Invitation', es: 'Invitación', pt: 'Convite' },
+  alert: { en: 'Alert', es: 'Aviso', pt: 'Aviso' },
+} satisfies Text;

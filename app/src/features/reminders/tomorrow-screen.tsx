@@ -1,0 +1,81 @@
+import { addDays } from '@careslot/core/local-date';
+import type { Appointment } from '@careslot/core/shapes/appointment';
+import type { JSX, ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { dotted, useFormat } from '../../lib/format';
+import { useNow } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { IconButton } from '../../ui/button';
+import { Card, Section } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Empty, Load } from '../../ui/states';
+import { VisitRow } from '../../ui/visit-row';
+import { markComing, useConfirmedOn, useWhatsAppLinks } from './queries';
+import { text } from './text';
+
+export function TomorrowScreen(): JSX.Element {
+  const t = useText(text);
+  const date = addDays(useNow().today, 1);
+  const query = useConfirmedOn(date);
+  const linkFor = useWhatsAppLinks({ date });
+  function rowFor(visit: Appointment): JSX.Element {
+    const link = linkFor(visit.id);
+    const actions = (
+      <>
+        {link && (
+          <IconButton
+            icon="MessageCircle"
+            colour="accent"
+            label={t.remind(visit.patient.name)}
+            onPress={() => Linking.openURL(link)}
+          />
+        )}
+        {visit.attendance !== 'coming' && (
+          <IconButton
+            icon="Check"
+            colour="accent"
+            label={t.confirm(visit.patient.name)}
+            onPress={() => markComing(visit.id)}
+          />
+        )}
+      </>
+    );
+    return <VisitRow key={visit.id} visit={visit} actions={actions} />;
+  }
+  const groups = [
+    ['unknown', t.notConfirmed],
+    ['not_coming', t.cannotCome],
+    ['coming', t.coming],
+  ] as const;
+  function sectionsFor(visits: Appointment[]): ReactNode {
+    return groups.map(([attendance, title]) => {
+      const own = visits.filter((visit) => visit.attendance === attendance);
+      return (
+        own.length > 0 && (
+          <Section
+            key={attendance}
+            title={title}
+            footnote={attendance === 'unknown' ? t.tomorrowNote : undefined}
+          >
+            {own.map(rowFor)}
+          </Section>
+        )
+      );
+    });
+  }
+  return (
+    <Screen title={dotted(t.tomorrow, useFormat().date(date, 'short'))} query={query}>
+      <Load query={query}>
+        {({ items }) =>
+          items.length > 0 ? (
+            sectionsFor(items)
+          ) : (
+            <Card>
+              <Empty icon="Calendar" title={t.nobody} />
+            </Card>
+          )
+        }
+      </Load>
+    </Screen>
+  );
+}

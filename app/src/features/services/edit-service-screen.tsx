@@ -1,0 +1,138 @@
+import { currencies } from '@careslot/core/money';
+import type { Location } from '@careslot/core/shapes/location';
+import { type NewService, newService, type Service } from '@careslot/core/shapes/service';
+import type { JSX } from 'react';
+import { useLocations, useProfile, useServices } from '../../lib/practice';
+import { useText } from '../../lib/preferences';
+import { useGo, useParams } from '../../lib/routes';
+import { DeleteOrDeactivate } from '../../ui/delete-or-deactivate';
+import { CheckField, MoneyField, PillsField, SelectField, TextField } from '../../ui/fields';
+import { FormScreen } from '../../ui/form-screen';
+import { Card, Columns, Section } from '../../ui/layout';
+import { retireText } from '../../ui/retire-text';
+import { Screen, useLeave } from '../../ui/screen';
+import { byName } from '../../ui/select';
+import { Waiting } from '../../ui/states';
+import { useForm } from '../../ui/use-form';
+import { words } from '../../ui/words';
+import { deactivateService, deleteService, saveService } from './queries';
+import { text } from './text';
+
+const intervals = [1, 2, 3, 4, 6, 9, 12, 18, 24];
+
+const defaults = {
+  name: '',
+  durationMin: 30,
+  bufferMin: 0,
+  stepMin: 15,
+  priceMinor: Number.NaN,
+  active: true,
+  staffOnly: false,
+  tidyOnly: false,
+  recallMonths: null,
+};
+
+function editable({
+  id: _id,
+  professionalId: _professionalId,
+  inUse: _inUse,
+  ...fields
+}: Service): NewService {
+  return fields;
+}
+
+function Editor({
+  service,
+  initial,
+  locations,
+}: {
+  service?: Service;
+  initial: NewService;
+  locations: Location[];
+}): JSX.Element {
+  const t = { ...useText(words), ...useText(retireText), ...useText(text) };
+  const go = useGo();
+  const leave = useLeave();
+  const form = useForm({
+    shape: newService,
+    values: initial,
+    async onSubmit(fields) {
+      await saveService(service?.id, fields);
+      // A new interval may have a backlog, which is shown rather than sent.
+      if (service && fields.recallMonths && fields.recallMonths !== service.recallMonths)
+        go.replace('Waitlist', { tab: 'due' });
+      else leave();
+    },
+  });
+  const months = [...new Set([...intervals, initial.recallMonths ?? 1])].sort((a, b) => a - b);
+  return (
+    <FormScreen title={service ? t.editService : t.newService} form={form}>
+      <Card padded>
+        <TextField form={form} name="name" label={t.name} />
+        <Columns>
+          <TextField form={form} name="durationMin" kind="number" label={t.duration} />
+          <TextField form={form} name="bufferMin" kind="number" label={t.buffer} />
+        </Columns>
+        <Columns>
+          <MoneyField form={form} name="priceMinor" currency={form.watch('currency')} label={t.price} />
+          <SelectField
+            form={form}
+            name="currency"
+            label={t.currency}
+            options={currencies.map((code) => ({ value: code, label: code }))}
+          />
+        </Columns>
+        <PillsField form={form} name="locationIds" label={t.offeredAt} options={byName(locations)} />
+        <CheckField form={form} name="active" label={t.active} />
+      </Card>
+      <Section padded title={t.booking}>
+        <CheckField form={form} name="staffOnly" label={t.staffOnly} hint={t.staffOnlyHint} />
+        <CheckField form={form} name="tidyOnly" label={t.tidyOnly} hint={t.tidyOnlyHint} />
+        <TextField form={form} name="stepMin" kind="number" label={t.step} />
+        <SelectField
+          form={form}
+          name="recallMonths"
+          label={t.recall}
+          hint={t.recallHint}
+          options={[
+            { value: null, label: t.never },
+            ...months.map((value) => ({ value, label: t.months(value) })),
+          ]}
+        />
+      </Section>
+      {service && (
+        <DeleteOrDeactivate
+          record={service}
+          onDelete={() => deleteService(service.id)}
+          onDeactivate={() => deactivateService(service.id)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function EditServiceScreen(): JSX.Element {
+  const t = useText(text);
+  const { id } = useParams<'EditService'>();
+  const { currency } = useProfile();
+  const [services, locations] = [useServices(), useLocations()];
+  if (!services.data || !locations.data)
+    return (
+      <Screen title={t.title}>
+        <Waiting query={services.data ? locations : services} />
+      </Screen>
+    );
+  const service = services.data.items.find((candidate) => candidate.id === id);
+  const fresh = {
+    ...defaults,
+    currency: services.data.items[0]?.currency ?? currency,
+    locationIds: locations.data.items.map((location) => location.id),
+  };
+  return (
+    <Editor
+      service={service}
+      initial={service ? editable(service) : fresh}
+      locations={locations.data.items}
+    />
+  );
+}

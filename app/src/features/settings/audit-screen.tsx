@@ -1,0 +1,27 @@
+import type { JSX } from 'react';
+import { dotted, useFormat } from '../../lib/format';
+import { useText } from '../../lib/preferences';
+import { useParams } from '../../lib/routes';
+import { List } from '../../ui/list';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { useAudit } from './queries';
+import { text } from './text';
+
+export function AuditScreen(): JSX.Element {
+  const t = useText(text);
+  const format = useFormat();
+  const entries = useAudit(useParams<'Audit'>().patientId);
+  return (
+    <Screen fixed title={t.audit} query={entries}>
+      <List query={entries} keyOf={({ id }) => String(id)} empty={{ icon: 'History', title: t.noAudit }}>
+        {({ action, patientId, patientName, accountEmail, at }) => (
+          <Row
+            title={dotted(t[action], patientId ? (patientName ?? t.gonePatient) : t.many)}
+            detail={dotted(accountEmail ?? t.goneAccount, format.dateTime(at))}
+          />
+        )}
+      </List>
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { defer } from '../../lib/defer';
+
+export const settingsScreens = {
+  Settings: defer(async () => (await import('./settings-screen')).SettingsScreen),
+  Staff: defer(async () => (await import('./staff-screen')).StaffScreen),
+  Audit: defer(async () => (await import('./audit-screen')).AuditScreen),
+};

@@ -1,0 +1,70 @@
+import { languageNames, languages } from '@careslot/core/language';
+import type { JSX } from 'react';
+import { useIsOwner } from '../../lib/practice';
+import { appearance, language, useLanguage, useText } from '../../lib/preferences';
+import { useGo } from '../../lib/routes';
+import { useStore } from '../../lib/store';
+import { Segmented } from '../../ui/choices';
+import { confirm } from '../../ui/feedback';
+import { Labelled } from '../../ui/inputs';
+import { Section } from '../../ui/layout';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { signOut, useAccount } from '../account';
+import { download } from '../patients';
+import { text } from './text';
+
+const appearances = ['system', 'light', 'dark'] as const;
+
+export function SettingsScreen(): JSX.Element {
+  const t = useText(text);
+  const go = useGo();
+  const account = useAccount().data;
+  async function signOutEverywhere(): Promise<void> {
+    if (await confirm({ title: t.signOutAll, body: t.signOutAllBody, yes: t.signOutAll }))
+      await signOut(true);
+  }
+  return (
+    <Screen title={t.title}>
+      {useIsOwner() && (
+        <Section title={t.practice}>
+          <Row icon="Pencil" title={t.profile} onPress={() => go.navigate('EditProfile')} />
+          <Row icon="Bell" title={t.reminders} onPress={() => go.navigate('Reminders')} />
+          <Row icon="Users" title={t.staff} onPress={() => go.navigate('Staff')} />
+          <Row icon="History" title={t.audit} onPress={() => go.navigate('Audit')} />
+          <Row icon="Download" title={t.exportAll} onPress={() => download('everything')} />
+        </Section>
+      )}
+      <Section padded title={t.device}>
+        <Labelled label={t.language}>
+          <Segmented
+            label={t.language}
+            value={useLanguage()}
+            onChange={language.set}
+            options={languages.map((value) => ({ value, label: languageNames[value] }))}
+          />
+        </Labelled>
+        <Labelled label={t.appearance}>
+          <Segmented
+            label={t.appearance}
+            value={useStore(appearance)}
+            onChange={appearance.set}
+            options={appearances.map((value) => ({ value, label: t[value] }))}
+          />
+        </Labelled>
+      </Section>
+      <Section title={account?.email}>
+        <Row icon="KeyRound" title={t.password} onPress={() => go.navigate('Password')} />
+        <Row
+          icon="ShieldCheck"
+          title={t.twoStep}
+          trailing={account && (account.twoStep ? t.on : t.off)}
+          onPress={() => go.navigate('TwoStep')}
+        />
+        <Row icon="LogOut" title={t.signOut} onPress={() => signOut()} />
+        <Row icon="LogOut" title={t.signOutAll} onPress={signOutEverywhere} />
+        <Row danger icon="Trash2" title={t.deleteAccount} onPress={() => go.navigate('DeleteAccount')} />
+      </Section>
+    </Screen>
+  );
+}

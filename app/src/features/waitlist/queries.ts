@@ -1,0 +1,20 @@
+import type { DueRecall, NewWaitlistEntry, Opening, WaitlistEntry } from '@careslot/core/shapes/waitlist';
+import { api, byId, save } from '../../lib/api';
+import { type Paged, useGet, usePaged } from '../../lib/queries';
+import { refreshAll } from '../../lib/query-client';
+
+export const useEntries = (): Paged<WaitlistEntry> => usePaged('/api/waitlist');
+export const useDue = (): Paged<DueRecall> => usePaged('/api/recalls');
+export const useOpenings = (): Opening[] => useGet('/api/openings').data?.items ?? [];
+
+export const addEntry = (body: NewWaitlistEntry): Promise<unknown> =>
+  save(api().POST('/api/waitlist', { body }));
+export const removeEntry = (id: string): Promise<unknown> =>
+  save(api().DELETE('/api/waitlist/{id}', byId(id)));
+export const invite = (lastVisitIds: string[]): Promise<unknown> =>
+  save(api().POST('/api/recalls/invite', { body: { lastVisitIds } }));
+
+export const decide = (openings: Opening[], offer: boolean): Promise<unknown> =>
+  Promise.all(
+    openings.map(({ id }) => api().POST('/api/openings/{id}', { ...byId(id), body: { offer } })),
+  ).finally(refreshAll);

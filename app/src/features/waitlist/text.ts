@@ -1,0 +1,54 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  title: { en: 'Waiting list', es: 'Lista de espera', pt: 'Lista de espera' },
+  waiting: { en: 'Waiting', es: 'En espera', pt: 'Aguardando' },
+  due: { en: 'Due back', es: 'Por volver', pt: 'Para retorno' },
+  none: { en: 'Nobody is waiting', es: 'Nadie está en espera', pt: 'Ninguém está aguardando' },
+  noneBody: {
+    en: 'Patients join from your page. When a time comes free, those who have waited longest are offered it.',
+    es: 'Los pacientes se anotan desde tu página. Al liberarse un horario, se ofrece a quienes más han esperado.',
+    pt: 'Os pacientes entram pela sua página. Quando um horário vaga, ele é oferecido a quem espera há mais tempo.',
+  },
+  earlier: { en: 'Wants an earlier time', es: 'Quiere adelantar su cita', pt: 'Quer antecipar a consulta' },
+  unreachable: { en: 'Gets no messages', es: 'No recibe mensajes', pt: 'Não recebe mensagens' },
+  offers: {
+    en: (count: number) => `Offers: ${count}`,
+    es: (count: number) => `Avisos: ${count}`,
+    pt: (count: number) => `Ofertas: ${count}`,
+  },
+  removeNamed: {
+    en: (name: string) => `Take ${name} off the list`,
+    es: (name: string) => `Quitar a ${name} de la lista`,
+    pt: (name: string) => `Tirar ${name} da lista`,
+  },
+  addTitle: {
+    en: 'Add to the waiting list',
+    es: 'Añadir a la lista de espera',
+    pt: 'Adicionar à lista de espera',
+  },
+  dayParts: { en: 'Only at these times', es: 'Solo en estos momentos', pt: 'Só nestes períodos' },
+  noneDue: { en: 'Nobody is due', es: 'Nadie tiene pendiente volver', pt: 'Ninguém com retorno pendente' },
+  noneDueBody: {
+    en: 'Give a service a return interval, and patients are invited back by themselves once it has passed.',
+    es: 'Ponle a un servicio un intervalo de regreso y los pacientes recibirán una invitación cuando se cumpla.',
+    pt: 'Defina um intervalo de retorno em um serviço e os pacientes serão convidados quando ele passar.',
+  },
+  lastVisit: {
+    en: (date: string) => `last on ${date}`,
+    es: (date: string) => `última: ${date}`,
+    pt: (date: string) => `última: ${date}`,
+  },
+  invited: { en: 'Invited', es: 'Invitación enviada', pt: 'Convite enviado' },
+  invite: { en: 'Invite', es: 'Invitar', pt: 'Convidar' },
+  inviteAll: {
+    en: (count: number) => `Invite these ${count}`,
+    es: (count: number) => `Invitar a estos ${count}`,
+    pt: (count: number) => `Convidar estes ${count}`,
+  },
+  inviteBody: {
+    en: 'Each gets one message, with a link that opens on their service.',
+    es: 'Cada uno recibe un mensaje con un enlace que abre en su servicio.',
+    pt: 'Cada um recebe uma mensagem com um link que abre no serviço.',
+  },
+} satisfies Text;

@@ -1,0 +1,39 @@
+import { type JSX, useEffect, useMemo, useState } from 'react';
+import { NoPractice, useAccount } from '../features/account';
+import { Onboarding } from '../features/onboarding';
+import { preloadScreens } from '../lib/defer';
+import { Practice } from '../lib/practice';
+import { useGet } from '../lib/queries';
+import { openPractice } from '../lib/session';
+import { Navigator } from './navigator';
+import { Starting } from './starting';
+
+const PRELOAD_AFTER_MS = 1500;
+
+function OpenPractice(): JSX.Element {
+  const query = useGet('/api/profile');
+  const { data: profile, dataUpdatedAt: fetchedAt } = query;
+  const practice = useMemo(() => profile && { profile, fetchedAt }, [profile, fetchedAt]);
+  // Onboarding saves the slug on its way, and ends by publishing the page.
+  const [isOnboarding, setOnboarding] = useState(false);
+  if (profile?.role === 'owner' && !profile.slug && !isOnboarding) setOnboarding(true);
+  if (profile?.published && isOnboarding) setOnboarding(false);
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!practice) return <Starting query={query} />;
+  return <Practice value={practice}>{isOnboarding ? <Onboarding /> : <Navigator />}</Practice>;
+}
+
+/** Chooses the practice to open: the one from last time while the account still has it, or else its first. */
+export function Entrance({ practiceId }: { practiceId: string | undefined }): JSX.Element {
+  const account = useAccount();
+  const practices = account.data?.practices;
+  const wanted = practices && (practices.find(({ id }) => id === practiceId) ?? practices[0])?.id;
+  useEffect(() => {
+    if (practices && wanted !== practiceId) openPractice(wanted);
+  }, [practices, wanted, practiceId]);
+  if (practiceId) return <OpenPractice />;
+  return practices?.length === 0 ? <NoPractice /> : <Starting query={account} />;
+}

@@ -1,0 +1,86 @@
+import { radius, space, touchTarget } from '@careslot/core/tokens';
+import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import type { JSX } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PracticeSwitcher } from '../features/account';
+import { useIsOwner } from '../lib/practice';
+import { useText } from '../lib/preferences';
+import { Touch } from '../ui/button';
+import { Stack } from '../ui/layout';
+import { Logo } from '../ui/standalone';
+import { Icon, Text } from '../ui/text';
+import { useColours, useIsWide } from '../ui/theme';
+import { type Section, screensFor, sectionOf, sections } from './screens';
+import { text } from './text';
+
+export function Menu({
+  state,
+  navigation,
+  onChoose,
+}: DrawerContentComponentProps & { onChoose(section: Section): void }): JSX.Element {
+  const t = useText(text);
+  const { accentSoft } = useColours();
+  const { top, bottom } = useSafeAreaInsets();
+  const allowed = screensFor(useIsOwner());
+  const current = sectionOf(
+    (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? 'Dashboard',
+  );
+  const isOpen = useDrawerStatus() === 'open';
+  // A closed drawer is only moved out of sight, where a screen reader or the Tab key would still find it.
+  const hidden = !useIsWide() && !isOpen;
+
+  function choose(section: Section): void {
+    navigation.closeDrawer();
+    onChoose(section);
+  }
+
+  return (
+    <ScrollView
+      role="navigation"
+      aria-hidden={hidden}
+      {...{ inert: hidden }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        padding: space.md,
+        paddingTop: top + space.xl + space.xs,
+        paddingBottom: bottom + space.md,
+        gap: space.xl,
+      }}
+    >
+      <Stack style={{ paddingHorizontal: space.sm }}>
+        <Logo />
+      </Stack>
+      <Stack gap="none" grow>
+        {(Object.keys(sections) as Section[])
+          .filter((section) => allowed.includes(section))
+          .map((section) => {
+            const isCurrent = section === current;
+            return (
+              <Touch
+                key={section}
+                {...{ 'aria-current': isCurrent && 'page' }}
+                onPress={() => choose(section)}
+                style={{
+                  minHeight: touchTarget + 2,
+                  paddingHorizontal: space.md,
+                  flexDirection: 'row',
+                  alignItems: 'center',
+                  gap: space.md,
+                  borderRadius: radius.md,
+                  backgroundColor: isCurrent ? accentSoft : undefined,
+                }}
+              >
+                <Icon name={sections[section]} colour={isCurrent ? 'accent' : 'inkSoft'} />
+                <Text colour={isCurrent ? 'accent' : 'ink'} style={{ fontWeight: isCurrent ? '600' : '400' }}>
+                  {t[section]}
+                </Text>
+              </Touch>
+            );
+          })}
+      </Stack>
+      <PracticeSwitcher />
+    </ScrollView>
+  );
+}

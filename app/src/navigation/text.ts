@@ -1,0 +1,15 @@
+import type { Text } from '@careslot/core/language';
+
+export const text = {
+  Dashboard: { en: 'Dashboard', es: 'Inicio', pt: 'Início' },
+  Appointments: { en: 'Appointments', es: 'Citas', pt: 'Consultas' },
+  Patients: { en: 'Patients', es: 'Pacientes', pt: 'Pacientes' },
+  Waitlist: { en: 'Waiting list', es: 'Lista de espera', pt: 'Lista de espera' },
+  Services: { en: 'Services', es: 'Servicios', pt: 'Serviços' },
+  Locations: { en: 'Locations', es: 'Ubicaciones', pt: 'Locais' },
+  Availability: { en: 'Availability', es: 'Disponibilidad', pt: 'Disponibilidade' },
+  BookingPage: { en: 'Booking Page', es: 'Página de citas', pt: 'Página de agendamento' },
+  Integrations: { en: 'Integrations', es: 'Integraciones', pt: 'Integrações' },
+  Settings: { en: 'Settings', es: 'Ajustes', pt: 'Configurações' },
+  closeMenu: { en: 'Close the menu', es: 'Cerrar el menú', pt: 'Fechar o menu' },
+} satisfies Text;

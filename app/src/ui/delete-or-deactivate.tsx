@@ -1,0 +1,31 @@
+import type { JSX } from 'react';
+import { useText } from '../lib/preferences';
+import { confirm } from './feedback';
+import { Section } from './layout';
+import { retireText } from './retire-text';
+import { Row } from './row';
+import { useLeave } from './screen';
+import { words } from './words';
+
+interface Props {
+  record: { name: string; inUse: boolean };
+  onDelete(): Promise<unknown>;
+  onDeactivate(): Promise<unknown>;
+}
+
+/** A service or a location that has future appointments can only be deactivated. */
+export function DeleteOrDeactivate({ record: { name, inUse }, onDelete, onDeactivate }: Props): JSX.Element {
+  const t = { ...useText(words), ...useText(retireText) };
+  const leave = useLeave();
+  async function ask(): Promise<void> {
+    const question = inUse
+      ? { title: t.inUse(name), body: t.inUseBody, yes: t.deactivate }
+      : { title: t.question(name), body: t.questionBody, yes: t.delete, danger: true };
+    if (await confirm(question)) await (inUse ? onDeactivate() : onDelete()).then(leave);
+  }
+  return (
+    <Section>
+      <Row danger icon="Trash2" title={t.delete} onPress={ask} />
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { dateOf, timeOf } from '@careslot/core/local-date';
+import type { Appointment } from '@careslot/core/shapes/appointment';
+import { type Attendance, attendanceText, type Status, statusText } from '@careslot/core/status';
+import type { JSX, ReactNode } from 'react';
+import { dotted, useFormat } from '../lib/format';
+import { useText } from '../lib/preferences';
+import { useGo } from '../lib/routes';
+import { Chip } from './badges';
+import { Stack } from './layout';
+import { Row } from './row';
+import { Quiet, Text } from './text';
+import type { Tone } from './theme';
+
+export const statusTones: Record<Status, Tone> = {
+  pending: 'warning',
+  confirmed: 'accent',
+  completed: 'positive',
+  no_show: 'danger',
+  cancelled: 'neutral',
+};
+
+const attendanceColours = { unknown: 'inkSoft', coming: 'positive', not_coming: 'danger' } as const;
+
+export const StatusChip = ({ status }: { status: Status }): JSX.Element => (
+  <Chip tone={statusTones[status]} label={useText(statusText)[status]} />
+);
+
+export const AttendanceNote = ({ attendance }: { attendance: Attendance }): JSX.Element => (
+  <Quiet colour={attendanceColours[attendance]}>{useText(attendanceText)[attendance]}</Quiet>
+);
+
+interface Props {
+  visit: Appointment;
+  /** In one patient's history, the date takes the place of the name. */
+  titledBy?: 'patient' | 'date';
+  /** In a list of many days. */
+  withDate?: boolean;
+  actions?: ReactNode;
+}
+
+/** An appointment in any list. */
+export function VisitRow({ visit, titledBy = 'patient', withDate, actions }: Props): JSX.Element {
+  const format = useFormat();
+  const go = useGo();
+  const date = dateOf(visit.startAt);
+  return (
+    <Row
+      leading={
+        <Stack gap="none" style={{ minWidth: 46 }}>
+          <Text figures style={{ fontWeight: '600' }}>
+            {timeOf(visit.startAt)}
+          </Text>
+          <Quiet figures>{withDate ? format.date(date, 'dayMonth') : timeOf(visit.endAt)}</Quiet>
+        </Stack>
+      }
+      title={titledBy === 'date' ? format.date(date, 'dayMonthYear') : visit.patient.name}
+      detail={dotted(visit.serviceName, !actions && visit.locationName)}
+      trailing={
+        actions ? null : (
+          <Stack gap="none" style={{ alignItems: 'flex-end' }}>
+            <StatusChip status={visit.status} />
+            {visit.status === 'confirmed' && <AttendanceNote attendance={visit.attendance} />}
+          </Stack>
+        )
+      }
+      actions={actions}
+      onPress={() => go.push('Appointment', { id: visit.id })}
+    />
+  );
+}

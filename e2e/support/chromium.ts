@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { type Browser, type BrowserContext, chromium } from 'playwright-core';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESK = { width: 1280, height: 800 };
+
+function findChromium(): string {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  );
+  const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!path) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
+  return path;
+}
+
+export const launchChromium = (): Promise<Browser> =>
+  chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+
+/** Starts the app signed in, as a tab that has already been through the sign-in screen would. */
+export async function signInWith(context: BrowserContext, token: string): Promise<void> {
+  const session = JSON.stringify(JSON.stringify({ token, remember: false }));
+  await context.addInitScript(
+    `if (top === self && !localStorage.seeded) { localStorage.seeded = 1; sessionStorage['careslot.session'] = ${session}; }`,
+  );
+}
