@@ -5,14 +5,12 @@ import { type Browser, type BrowserContext, chromium } from 'playwright-core';
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1280, height: 800 };
 
-function findChromium(): string {
+export function findChromium(): string | undefined {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     folders.map((folder) => join(folder, name)),
   );
-  const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!path) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
-  return path;
+  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 
 export const launchChromium = (): Promise<Browser> =>

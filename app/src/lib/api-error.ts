@@ -1,3 +1,7 @@
+import { log } from '../platform/log';
+import { language } from './preferences';
+import { text } from './text';
+
 export class ApiError extends Error {
   /** `code` is the server's, or else `offline` or `timeout`. The message is in the user's language. */
   constructor(
@@ -12,4 +16,10 @@ export class ApiError extends Error {
   get isPassing(): boolean {
     return ['offline', 'timeout', 'unavailable'].includes(this.code);
   }
+}
+
+export function messageOf(error: unknown): string {
+  if (error instanceof ApiError) return Object.values(error.fields)[0] ?? error.message;
+  log.error(error);
+  return text.unexpected[language.get()];
 }

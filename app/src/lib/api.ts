@@ -1,6 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
 import createClient from 'openapi-fetch';
-import { log } from '../platform/log';
 import type { paths } from './api.generated';
 import { ApiError } from './api-error';
 import { language, serverUrl } from './preferences';
@@ -69,10 +68,4 @@ export async function save<T>(call: Promise<{ data?: T }>): Promise<T> {
   const data = await reply(call);
   refreshAll();
   return data;
-}
-
-export function messageOf(error: unknown): string {
-  if (error instanceof ApiError) return Object.values(error.fields)[0] ?? error.message;
-  log.error(error);
-  return text.unexpected[language.get()];
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '../lib/api';
+import { messageOf } from '../lib/api-error';
 import { createStore } from '../lib/store';
 
 export const toasts = createStore<{ message: string; isError: boolean } | null>(null);

@@ -1,6 +1,6 @@
 import { space } from '@careslot/core/tokens';
 import { type JSX, type ReactNode, useState } from 'react';
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import { Touch } from './button';
 import { useAction } from './feedback';
 import type { IconName } from './icons';
@@ -100,7 +100,7 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchProps): J
           value={hoped ?? value}
           disabled={disabled}
           onValueChange={change}
-          style={{ margin: space.sm, minHeight: 26 }}
+          style={{ margin: space.sm, height: Platform.OS === 'web' ? 24 : undefined }}
         />
       }
     />

@@ -10,8 +10,7 @@ import {
   type UseFormReturn,
   useForm as useHookForm,
 } from 'react-hook-form';
-import { messageOf } from '../lib/api';
-import { ApiError } from '../lib/api-error';
+import { ApiError, messageOf } from '../lib/api-error';
 import { useLanguage, useText } from '../lib/preferences';
 import { words } from './words';
 

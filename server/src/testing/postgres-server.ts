@@ -13,11 +13,10 @@ export interface PostgresServer {
   remove(): Promise<void>;
 }
 
-function programFolder(): string {
+/** The folder of PostgreSQL's programs. */
+export function findPostgres(): string | undefined {
   const folders = [...(process.env.PATH?.split(delimiter) ?? []), ...globSync('/usr/lib/postgresql/*/bin')];
-  const folder = folders.find((candidate) => existsSync(join(candidate, 'initdb')));
-  if (!folder) throw new Error("PostgreSQL's initdb was not found. Install PostgreSQL 15 or later.");
-  return folder;
+  return folders.find((candidate) => existsSync(join(candidate, 'initdb')));
 }
 
 /** PostgreSQL refuses to run as root. */
@@ -34,7 +33,7 @@ export async function startPostgresServer({ durable = false } = {}): Promise<Pos
   const port = await freePort();
   const data = join(folder, 'data');
   const run = async (program: string, ...args: string[]): Promise<void> =>
-    void (await promisify(execFile)(join(programFolder(), program), ['-D', data, ...args], {
+    void (await promisify(execFile)(join(findPostgres() ?? '', program), ['-D', data, ...args], {
       ...owner,
       cwd: folder,
     }));

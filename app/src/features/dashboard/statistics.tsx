@@ -1,10 +1,11 @@
 import type { Stats } from '@careslot/core/shapes/stats';
+import { space } from '@careslot/core/tokens';
 import type { JSX, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../lib/format';
 import { useProfile } from '../../lib/practice';
 import { useText } from '../../lib/preferences';
-import { Columns, Inline, Section, Stack } from '../../ui/layout';
+import { Inline, Section, Stack } from '../../ui/layout';
 import { Load } from '../../ui/states';
 import { Quiet, Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
@@ -66,8 +67,16 @@ function Chart({ days }: Pick<Stats, 'days'>): JSX.Element {
   );
 }
 
-const Figure = ({ label, value }: { label: string; value: string | number }): JSX.Element => (
-  <View accessible role="group" aria-label={label}>
+const Figure = ({
+  label,
+  value,
+  third,
+}: {
+  label: string;
+  value: string | number;
+  third?: boolean;
+}): JSX.Element => (
+  <View accessible role="group" aria-label={label} style={third && { width: '33%', paddingRight: space.sm }}>
     <Text variant="title" figures>
       {value}
     </Text>
@@ -88,23 +97,19 @@ export function Statistics(): JSX.Element {
       <Load query={useStats()}>
         {(stats) => (
           <>
-            {role === 'owner' && <Figure label={t.revenue} value={revenueOf(stats)} />}
+            <Inline wrap style={{ alignItems: 'flex-start', justifyContent: 'space-between' }}>
+              {role === 'owner' && <Figure label={t.revenue} value={revenueOf(stats)} />}
+              <Figure third label={t.bookedShare} value={percent(stats.bookedShare)} />
+            </Inline>
             <Chart days={stats.days} />
-            <Columns min={90}>
-              <Figure label={t.booked} value={stats.booked} />
-              <Figure label={t.completed} value={stats.completed} />
-              <Figure label={t.cancelled} value={stats.cancelled} />
-            </Columns>
-            <Columns min={90}>
-              <Figure label={t.noShowRate} value={percent(stats.noShowRate)} />
-              <Figure label={t.bookedShare} value={percent(stats.bookedShare)} />
-              <View />
-            </Columns>
-            <Columns min={90}>
-              <Figure label={t.fromWaitlist} value={stats.fromWaitlist} />
-              <Figure label={t.fromRecall} value={stats.fromRecall} />
-              <View />
-            </Columns>
+            <Inline wrap gap="none" style={{ alignItems: 'flex-start', rowGap: space.lg }}>
+              <Figure third label={t.booked} value={stats.booked} />
+              <Figure third label={t.completed} value={stats.completed} />
+              <Figure third label={t.cancelled} value={stats.cancelled} />
+              <Figure third label={t.noShowRate} value={percent(stats.noShowRate)} />
+              <Figure third label={t.fromWaitlist} value={stats.fromWaitlist} />
+              <Figure third label={t.fromRecall} value={stats.fromRecall} />
+            </Inline>
           </>
         )}
       </Load>

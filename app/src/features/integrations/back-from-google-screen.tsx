@@ -1,5 +1,5 @@
 import { type JSX, useEffect, useEffectEvent } from 'react';
-import { messageOf } from '../../lib/api';
+import { messageOf } from '../../lib/api-error';
 import { useText } from '../../lib/preferences';
 import { useGo, useParams } from '../../lib/routes';
 import { toast } from '../../ui/feedback';

@@ -10,12 +10,13 @@ export const styles = /* css */ `
 @media screen and (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)}; } }
 * { box-sizing: border-box; margin: 0; }
 body { background: var(--ground); color: var(--ink); overflow-wrap: anywhere; -webkit-text-size-adjust: 100%;
-  font: 1.0625rem/1.45 system-ui, -apple-system, "Segoe UI", Roboto, Inter, sans-serif; }
+  font: 1.0625rem/1.45 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; }
 h1 { font-size: 1.5rem; line-height: 1.2; letter-spacing: -.02em; font-weight: 600; }
 h2 { font-size: 1.25rem; line-height: 1.25; letter-spacing: -.01em; font-weight: 600; }
 h3, label, legend, b { font-size: 1rem; font-weight: 600; }
 a { color: var(--accent); }
 ul { list-style: none; padding: 0; }
+legend { padding: 0; }
 fieldset { border: 0; padding: 0; min-width: 0; }
 button, input, textarea { font: inherit; color: inherit; }
 button { border: 0; padding: 0; background: none; text-align: inherit; cursor: pointer; }
@@ -67,7 +68,7 @@ td { height: 48px; padding: 0; color: var(--inkSoft); font-size: 1rem; }
 .button:active, .choice:active, .time:active { opacity: .75; }
 .plain { background: none; color: var(--accent); border-color: var(--line); }
 .danger { background: var(--danger); color: var(--surface); }
-.pair { display: grid; gap: 8px; grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr)); }
+.pair { display: grid; gap: 8px; grid-template-columns: repeat(auto-fit, minmax(11rem, 1fr)); }
 .field { display: grid; gap: 4px; align-content: start; }
 .field input, textarea { width: 100%; min-width: 0; min-height: 50px; padding: 10px 14px; background: var(--surface);
   border: 1px solid var(--fieldLine); border-radius: ${radius.md}px; }

@@ -9,9 +9,9 @@ export const text = {
   nextMonth: { en: 'Next month', es: 'Mes siguiente', pt: 'Próximo mês' },
   suggested: { en: 'Suggested', es: 'Sugeridos', pt: 'Sugeridos' },
   zone: {
-    en: (city: string) => `Times are in ${city} time.`,
-    es: (city: string) => `Horarios en hora de ${city}.`,
-    pt: (city: string) => `Horários de ${city}.`,
+    en: (city: string) => `${city} time.`,
+    es: (city: string) => `Hora de ${city}.`,
+    pt: (city: string) => `Horário de ${city}.`,
   },
   ownZone: {
     en: 'Your own time is under each',

@@ -1,0 +1,63 @@
+import * as Keychain from 'react-native-keychain';
+import { createMMKV } from 'react-native-mmkv';
+import { preferences, vault } from './storage';
+
+jest.mock('react-native-keychain', () => {
+  const secrets = new Map();
+  return {
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device' },
+    getGenericPassword: async ({ service }) => secrets.has(service) && { password: secrets.get(service) },
+    setGenericPassword: jest.fn(async (_name, password, { service }) => secrets.set(service, password)),
+    resetGenericPassword: async ({ service }) => secrets.delete(service),
+  };
+});
+
+jest.mock('react-native-mmkv', () => {
+  const files = new Map();
+  return {
+    deleteMMKV: (id) => files.delete(id),
+    createMMKV: jest.fn(({ id }) => {
+      const values = files.get(id) ?? files.set(id, new Map()).get(id);
+      return {
+        getString: (key) => values.get(key),
+        set: (key, value) => values.set(key, value),
+        remove: (key) => values.delete(key),
+      };
+    }),
+  };
+});
+
+const cacheKey = () => createMMKV.mock.lastCall[0].encryptionKey;
+
+test('a session left in the keychain by an earlier install is not picked up', async () => {
+  await vault.saveSession('old', true);
+  preferences.removeItem('installed');
+  expect(await vault.open()).toBeNull();
+});
+
+test('the session and the key of the cache live in the keychain, on this device only', async () => {
+  await vault.open();
+  await vault.saveSession('token', true);
+  vault.cache.setItem('patients', 'Ana');
+  expect(Keychain.setGenericPassword).toHaveBeenCalledWith('careslot', 'token', {
+    service: 'session',
+    accessible: 'this-device',
+  });
+  expect(cacheKey()).toMatch(/^[\w-]{32}$/);
+  expect(await Keychain.getGenericPassword({ service: 'cache-key' })).toEqual({ password: cacheKey() });
+  expect([await vault.open(), vault.cache.getItem('patients'), preferences.getItem('patients')]).toEqual([
+    'token',
+    'Ana',
+    null,
+  ]);
+});
+
+test('wiping leaves no session, no data and a new key', async () => {
+  await vault.open();
+  await vault.saveSession('token', true);
+  vault.cache.setItem('patients', 'Ana');
+  const before = cacheKey();
+  await vault.wipe();
+  expect([await vault.open(), vault.cache.getItem('patients')]).toEqual([null, null]);
+  expect(cacheKey()).not.toBe(before);
+});

@@ -1,0 +1,40 @@
+# Put DOMAIN, SECRET and POSTGRES_PASSWORD, and any other settings, in a file called .env beside this one.
+services:
+  careslot:
+    build: .
+    env_file: .env
+    environment:
+      PUBLIC_URL: https://${DOMAIN:?}
+      DATABASE_URL: postgres://careslot:${POSTGRES_PASSWORD:?}@postgres/careslot
+      SECRET: ${SECRET:?}
+      # Only Caddy can reach it, from the private network that compose makes.
+      TRUST_PROXY: uniquelocal
+    depends_on:
+      postgres:
+        condition: service_healthy
+    stop_grace_period: 30s
+    restart: unless-stopped
+
+  postgres:
+    image: postgres:17
+    environment:
+      POSTGRES_USER: careslot
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+    healthcheck:
+      test: pg_isready -h 127.0.0.1 -U careslot
+      interval: 5s
+    volumes:
+      - database:/var/lib/postgresql/data
+    restart: unless-stopped
+
+  caddy:
+    image: caddy:2
+    command: caddy reverse-proxy --from ${DOMAIN:?} --to careslot:3000
+    ports: ["80:80", "443:443"]
+    volumes:
+      - certificates:/data
+    restart: unless-stopped
+
+volumes:
+  database:
+  certificates:

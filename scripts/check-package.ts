@@ -1,0 +1,37 @@
+// Packs the project, installs the tarball in an empty folder, and takes a booking from it.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { addDays } from '@careslot/core/local-date';
+import { setUpPractice } from '../server/src/testing/practice';
+import { newFolder, signUpAt, startProcess } from '../server/src/testing/process';
+
+const folder = newFolder();
+const npm = (cwd: string, ...args: string[]): string =>
+  execFileSync('npm', [...args, '--silent'], { cwd, encoding: 'utf8' }).trim();
+
+try {
+  const tarball = join(folder, npm('.', 'pack', '--pack-destination', folder).split('\n').at(-1) ?? '');
+  writeFileSync(join(folder, 'package.json'), '{}');
+  npm(folder, 'install', '--prefer-offline', tarball);
+
+  const server = await startProcess({ DATA_DIR: join(folder, 'data') }, [
+    join(folder, 'node_modules/.bin/careslot'),
+  ]);
+  try {
+    const practice = await setUpPractice(server.url, await signUpAt(server));
+    const today = new Date().toISOString().slice(0, 10);
+    const [start = ''] = await practice.slots(addDays(today, 2), addDays(today, 9));
+    assert.equal((await practice.book(start)).status, 201);
+    for (const path of ['app', practice.slug])
+      assert.equal((await fetch(`${server.url}/${path}`)).status, 200);
+  } finally {
+    assert.equal(await server.stop(), 0);
+  }
+  console.log(
+    `The tarball of ${Math.round(statSync(tarball).size / 1000)} kB installs, serves and takes a booking`,
+  );
+} finally {
+  rmSync(folder, { recursive: true, force: true });
+}
