@@ -3,9 +3,16 @@ import addressparser from 'nodemailer/lib/addressparser';
 import { DeliveryError, unreachable } from '../ports/delivery-error';
 import type { Mailer } from '../ports/mailer';
 
-function classify({ code, responseCode = 0 }: { code?: string; responseCode?: number }): DeliveryError {
-  // A refused login is for the operator to fix, and says nothing about the address.
-  if (code === 'EAUTH') return new DeliveryError('provider_set_up', true);
+interface SmtpError {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
+function classify({ code, command, responseCode = 0 }: SmtpError): DeliveryError {
+  // A refused login or sender is for the operator to fix, and says nothing about the recipient.
+  if (code === 'EAUTH' || (command === 'MAIL FROM' && responseCode >= 500))
+    return new DeliveryError('provider_set_up', true);
   const aboutThisMail = code === 'EENVELOPE' || code === 'EMESSAGE';
   const deferred = responseCode >= 400 && responseCode < 500;
   return aboutThisMail && !deferred ? new DeliveryError('refused', false) : unreachable();

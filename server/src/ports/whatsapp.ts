@@ -25,6 +25,7 @@ export interface TemplateMessage {
 }
 
 export type Incoming =
+  | { type: 'receipt'; reference: string; id: string; waId?: string }
   | { type: 'failure'; reference: string; error: DeliveryError }
   | { type: 'message'; id: string; from: string; text?: string; payload?: string; repliesTo?: string }
   | { type: 'templates_changed' };

@@ -8,7 +8,13 @@ interface Change {
   field?: string;
   value?: {
     metadata?: { phone_number_id?: string };
-    statuses?: { status?: string; biz_opaque_callback_data?: string; errors?: { code?: number }[] }[];
+    statuses?: {
+      id: string;
+      status?: string;
+      recipient_id?: string;
+      biz_opaque_callback_data?: string;
+      errors?: { code?: number }[];
+    }[];
     messages?: {
       id: string;
       type?: string;
@@ -23,12 +29,13 @@ interface Change {
 function readChange({ field, value }: Change, phoneNumberId: string): Incoming[] {
   if (field === 'message_template_status_update') return [{ type: 'templates_changed' }];
   if (field !== 'messages' || value?.metadata?.phone_number_id !== phoneNumberId) return [];
-  // A message counts as sent once accepted, so of its statuses only a failure changes anything.
-  const failures = (value.statuses ?? []).flatMap(
-    ({ status, biz_opaque_callback_data: reference, errors }): Incoming[] =>
-      status === 'failed' && reference
+  const statuses = (value.statuses ?? []).flatMap(
+    ({ id, status, recipient_id: waId, biz_opaque_callback_data: reference, errors }): Incoming[] => {
+      if (!reference) return [];
+      return status === 'failed'
         ? [{ type: 'failure', reference, error: errorFor(errors?.[0]?.code) }]
-        : [],
+        : [{ type: 'receipt', reference, id, waId }];
+    },
   );
   const messages = (value.messages ?? []).flatMap(
     ({ id, type, from = '', text, button, context }): Incoming[] =>
@@ -36,7 +43,7 @@ function readChange({ field, value }: Change, phoneNumberId: string): Incoming[]
         ? []
         : [{ type: 'message', id, from, text: text?.body, payload: button?.payload, repliesTo: context?.id }],
   );
-  return [...failures, ...messages];
+  return [...statuses, ...messages];
 }
 
 export function readWebhook(settings: WhatsAppSettings, body: Buffer, signature: string): Incoming[] | null {

@@ -86,7 +86,7 @@ export async function recordOutcomes(db: Db, outcomes: (Outcome & { id: string }
     from jsonb_to_recordset(${JSON.stringify(outcomes)}::text::jsonb) as o (
       id uuid, state text, reason text, "dueAt" timestamptz, attempts integer, address text, "providerId" text, "waId" text)
     where m.id = any(${outcomes.map(({ id }) => id)}::uuid[]) and m.id = o.id
-      and (m.state = 'scheduled' or (m.state, o.state) in (('skipped', 'sent'), ('sent', 'failed')))
+      and (m.state = 'scheduled' or (m.state, o.state) in (('skipped', 'sent'), ('sent', 'sent'), ('sent', 'failed')))
     returning m.*`.execute(db);
   return rows;
 }

@@ -9,7 +9,7 @@ import { Refusal } from '../../infra/errors';
 import { refund, spend } from '../../infra/throttle';
 import type { Incoming } from '../../ports/whatsapp';
 import { replyAsPatient } from '../booking';
-import { findMessage, followWish, toLetters } from '../messages';
+import { contactFor, findMessage, followWish, toLetters } from '../messages';
 import { startWords, stopWords, text } from './text';
 
 type Reply = Extract<Incoming, { type: 'message' }>;
@@ -45,8 +45,8 @@ async function messagesBehind({ db }: Context, { from, repliesTo }: Reply): Prom
 }
 
 async function answerWords(ctx: Context, reply: Reply): Promise<void> {
-  const behind = await messagesBehind(ctx, reply);
-  const [latest] = await toLetters(ctx.db, behind.slice(0, 1));
+  const behind = await toLetters(ctx.db, await messagesBehind(ctx, reply));
+  const [latest] = behind;
   const t = translate(text, latest?.language ?? 'en');
   const word = nameKey(reply.text ?? '').replace(/[^a-z]/g, '');
   const stop = stopWords.includes(word);
@@ -57,7 +57,9 @@ async function answerWords(ctx: Context, reply: Reply): Promise<void> {
 
   if (stop || startWords.includes(word)) {
     await ctx.db.transaction().execute(async (tx) => {
-      for (const { professionalId, address } of behind) {
+      for (const letter of behind) {
+        const { professionalId } = letter.message;
+        const address = letter.message.address ?? contactFor('whatsapp', letter).address;
         if (address)
           await followWish(ctx, tx, {
             professionalId,

@@ -20,8 +20,13 @@ const notFromWhatsApp = (): Refusal =>
 async function handle(ctx: Context, incoming: Incoming): Promise<void> {
   if (incoming.type === 'message') return handleReply(ctx, incoming);
   if (incoming.type === 'templates_changed') return refreshTemplates(ctx);
-  if (!id.validate(incoming.reference).error)
-    await settle(ctx, [{ id: incoming.reference, state: 'failed', reason: incoming.error.code }]);
+  if (id.validate(incoming.reference).error) return;
+  // A receipt also settles a message whose answer was lost, which would otherwise be sent again.
+  await settle(ctx, [
+    incoming.type === 'receipt'
+      ? { id: incoming.reference, state: 'sent', providerId: incoming.id, waId: incoming.waId }
+      : { id: incoming.reference, state: 'failed', reason: incoming.error.code },
+  ]);
 }
 
 export const routes: Route[] = [

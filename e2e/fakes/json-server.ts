@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { createServer, type IncomingHttpHeaders } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+
+export interface FakeRequest {
+  method?: string;
+  url: URL;
+  headers: IncomingHttpHeaders;
+  body: string;
+}
+
+/** `hang` leaves the request unanswered. */
+export type FakeAnswer = { status: number; body: object; headers?: Record<string, string> } | 'hang';
+
+export async function serveJson(
+  answer: (request: FakeRequest) => FakeAnswer | Promise<FakeAnswer>,
+): Promise<{ origin: string; close(): void }> {
+  const server = createServer(async (request, response) => {
+    const { method, headers } = request;
+    const url = new URL(request.url ?? '/', `http://${headers.host}`);
+    const result = await answer({ method, url, headers, body: await text(request) });
+    if (result === 'hang') return;
+    response.writeHead(result.status, { 'content-type': 'application/json', ...result.headers });
+    response.end(JSON.stringify(result.body));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}

@@ -1,0 +1,123 @@
+import { createHmac, randomUUID } from 'node:crypto';
+import { createFaults, type Faults } from './faults';
+import { type FakeAnswer, serveJson } from './json-server';
+import { fill, messageShape, type TemplateDefinition, templateShape } from './whatsapp-rules';
+
+export interface ChatMessage {
+  id: string;
+  waId: string;
+  text: string;
+  buttons: { label: string; value: string }[];
+  reference?: string;
+}
+
+export interface FakeWhatsApp {
+  env: Record<string, string>;
+  /** An error code, or `hang`, which takes the message and never says so. */
+  faults: Faults<number | 'hang'>;
+  templates: TemplateDefinition[];
+  sent: ChatMessage[];
+  sentTo(phone: string): ChatMessage[];
+  /** These call the webhook of the server at `url`, and give the status of its answer. */
+  review(url: string, status: string): Promise<number>;
+  report(url: string, message: ChatMessage, status: string, code?: number): Promise<number>;
+  reply(url: string, phone: string, content: object, id?: string): Promise<number>;
+  close(): void;
+}
+
+const env = {
+  WHATSAPP_TOKEN: 'system-user-token',
+  WHATSAPP_PHONE_NUMBER_ID: '1001',
+  WHATSAPP_BUSINESS_ACCOUNT_ID: '2002',
+  WHATSAPP_APP_SECRET: 'app-secret',
+  WHATSAPP_VERIFY_TOKEN: 'verify-token',
+};
+const PAGE_SIZE = 10;
+
+/** WhatsApp knows a Mexican mobile by a number that differs from the one dialled. */
+const waIdOf = (phone: string): string => phone.slice(1).replace(/^52(?=\d{10}$)/, '521');
+
+const refuse = (code: number): FakeAnswer => ({
+  status: { 190: 401, 132001: 404 }[code] ?? 400,
+  body: { error: { message: 'Refused', type: 'OAuthException', code } },
+});
+
+async function callWebhook(url: string, field: string, value: object): Promise<number> {
+  const metadata = { phone_number_id: env.WHATSAPP_PHONE_NUMBER_ID };
+  const body = JSON.stringify({
+    object: 'whatsapp_business_account',
+    entry: [{ changes: [{ field, value: { metadata, ...value } }] }],
+  });
+  const signature = createHmac('sha256', env.WHATSAPP_APP_SECRET).update(body).digest('hex');
+  const headers = { 'content-type': 'application/json', 'x-hub-signature-256': `sha256=${signature}` };
+  return (await fetch(`${url}/webhooks/whatsapp`, { method: 'POST', headers, body })).status;
+}
+
+export async function startWhatsApp(): Promise<FakeWhatsApp> {
+  const faults = createFaults<number | 'hang'>();
+  const templates: TemplateDefinition[] = [];
+  const sent: ChatMessage[] = [];
+  const haveWritten = new Set<string>();
+  const templateOf = (name: string, language: string) =>
+    templates.find((template) => template.name === name && template.language === language);
+
+  function send(body: string): FakeAnswer {
+    const { error, value } = messageShape.validate(JSON.parse(body));
+    if (error) return refuse(100);
+    const { to, template, biz_opaque_callback_data: reference } = value;
+    const waId = waIdOf(to);
+    if (!template && !haveWritten.has(waId)) return refuse(131047);
+    const content = template
+      ? fill(templateOf(template.name, template.language.code), template.components)
+      : { text: value.text.body, buttons: [] };
+    if (typeof content === 'number') return refuse(content);
+    const fault = faults.take(to);
+    if (typeof fault === 'number') return refuse(fault);
+    const id = `wamid.${randomUUID()}`;
+    sent.push({ id, waId, reference, ...content });
+    return fault ?? { status: 200, body: { contacts: [{ input: to, wa_id: waId }], messages: [{ id }] } };
+  }
+
+  function submit(body: string): FakeAnswer {
+    const { error, value } = templateShape.validate(JSON.parse(body));
+    if (error || templateOf(value.name, value.language)) return refuse(100);
+    templates.push({ ...value, status: 'PENDING' });
+    return { status: 200, body: { id: randomUUID(), status: 'PENDING' } };
+  }
+
+  function list(url: URL): FakeAnswer {
+    const end = Number(url.searchParams.get('after')) + PAGE_SIZE;
+    const paging = { cursors: { after: String(end) }, next: end < templates.length ? url.href : undefined };
+    return { status: 200, body: { data: templates.slice(end - PAGE_SIZE, end), paging } };
+  }
+
+  const { origin, close } = await serveJson(({ method, url, headers, body }) => {
+    if (headers.authorization !== `Bearer ${env.WHATSAPP_TOKEN}`) return refuse(190);
+    if (method === 'POST' && url.pathname === '/v26.0/1001/messages') return send(body);
+    if (url.pathname !== '/v26.0/2002/message_templates') return refuse(100);
+    return method === 'POST' ? submit(body) : list(url);
+  });
+
+  return {
+    env: { ...env, WHATSAPP_API_URL: `${origin}/v26.0` },
+    faults,
+    templates,
+    sent,
+    sentTo: (phone) => sent.filter(({ waId }) => waId === waIdOf(phone)),
+    review(url, status) {
+      for (const template of templates) template.status = status;
+      return callWebhook(url, 'message_template_status_update', { event: status });
+    },
+    report: (url, { id, waId, reference }, status, code) =>
+      callWebhook(url, 'messages', {
+        statuses: [
+          { id, status, recipient_id: waId, biz_opaque_callback_data: reference, errors: code && [{ code }] },
+        ],
+      }),
+    reply(url, phone, content, id = `wamid.${randomUUID()}`) {
+      haveWritten.add(waIdOf(phone));
+      return callWebhook(url, 'messages', { messages: [{ id, from: waIdOf(phone), ...content }] });
+    },
+    close,
+  };
+}

@@ -1,0 +1,172 @@
+import { describe, expect, test } from 'vitest';
+import { deliver, logOf, reachable, useServerWithProviders } from '../../../../e2e/fakes/providers';
+import { ok } from '../../testing/client';
+import { openPractice } from '../../testing/practice';
+import { allTemplates } from '../messages';
+import { submitTemplates } from './template-status';
+
+const { server, fakes } = useServerWithProviders({ WHATSAPP_DAILY_CAP: '3', PROVIDER_TIMEOUT_MS: '3000' });
+const MONDAY = '2027-02-01T11:00:00-06:00';
+const SUNDAY = '2027-01-31T11:00:00-06:00';
+
+/** A visit whose one reminder, a day ahead, goes on these channels. */
+async function plan({ channels = ['whatsapp'], ...options } = {}) {
+  const practice = await openPractice(server, options);
+  const { api } = practice;
+  await ok(api.patch('/api/message-settings', { whatsAppEnabled: true }));
+  await ok(api.put('/api/reminder-rules', { rules: [{ offsetMin: 1440, channels }] }));
+  const patient = await practice.addPatient(reachable());
+  const { id, manageUrl } = await practice.bookManually(MONDAY, { patientId: patient.id, notify: false });
+  return {
+    ...{ practice, api, patient, id, manageUrl },
+    log: () => logOf(api, id),
+    chat: () => fakes.whatsApp.sentTo(patient.phone),
+    write: (body, messageId?) =>
+      fakes.whatsApp.reply(server.url, patient.phone, { type: 'text', text: { body } }, messageId),
+    tap: (message, index, messageId?) => {
+      const button = { payload: message.buttons[index].value };
+      return fakes.whatsApp.reply(server.url, patient.phone, { type: 'button', button }, messageId);
+    },
+  };
+}
+
+async function remind(options?) {
+  const planned = await plan(options);
+  await deliver(server, SUNDAY);
+  return planned;
+}
+
+test.each([
+  ['en', "I'm coming", "I can't come", 'STOP'],
+  ['es', 'Sí asistiré', 'No puedo asistir', 'BAJA'],
+  ['pt', 'Vou comparecer', 'Não posso ir', 'PARAR'],
+])(
+  'a reminder in %s has its buttons, and the word that it names stops it',
+  async (language, yes, no, word) => {
+    const options = { profile: { language }, location: { address: 'Orizaba 101\n     Piso 2' } };
+    const { api, patient, chat, manageUrl, write } = await remind(options);
+    const [{ text, buttons }] = chat();
+    expect(text).toContain('Roma Norte, Orizaba 101, Piso 2');
+    expect(text).toContain(word);
+    expect(buttons).toMatchObject([{ label: yes }, { label: no }, { value: manageUrl }]);
+
+    await write(` ${word.toLowerCase()}!`);
+    expect((await ok(api.get(`/api/patients/${patient.id}/channels`))).whatsapp).toBe('stopped');
+  },
+);
+
+test('templates are submitted once, and the settings follow their status', async () => {
+  const { api, log } = await plan();
+  const lines = await submitTemplates(server.ctx.whatsApp, allTemplates(server.ctx));
+  expect(lines).toEqual(Array(21).fill(expect.stringMatching(/approved$/)));
+
+  await fakes.whatsApp.review(server.url, 'PAUSED');
+  expect((await ok(api.get('/api/message-settings'))).whatsApp).toBe('rejected');
+  await deliver(server, SUNDAY);
+  expect(await log()).toEqual(['01-31 11:00 whatsapp failed template', '01-31 11:00 email sent']);
+
+  await fakes.whatsApp.review(server.url, 'APPROVED');
+  expect((await ok(api.get('/api/message-settings'))).whatsApp).toBe('approved');
+});
+
+test.each([[['whatsapp']], [['whatsapp', 'email']]])(
+  'a late refusal, repeated and out of order, leaves one email when the rule is %j',
+  async (channels) => {
+    const { chat, log, patient } = await remind({ channels });
+    for (const status of ['failed', 'failed', 'sent'])
+      expect(await fakes.whatsApp.report(server.url, chat()[0], status, 131026)).toBe(200);
+    await deliver(server);
+    expect(await log()).toEqual(['01-31 11:00 whatsapp failed refused', '01-31 11:00 email sent']);
+    expect(await fakes.smtp.mailTo(patient.email)).toHaveLength(1);
+  },
+);
+
+test('throttling, which arrives as HTTP 400, is tried again', async () => {
+  const { patient, log } = await plan();
+  fakes.whatsApp.faults.next(patient.phone, 130429);
+  await deliver(server, SUNDAY);
+  await deliver(server, '2027-01-31T11:01:00-06:00');
+  expect(await log()).toEqual(['01-31 11:00 whatsapp sent']);
+});
+
+test('a hang delays no email, and a receipt keeps the message from going twice', async () => {
+  const { api, patient, log, chat, write } = await plan({ channels: ['whatsapp', 'email'] });
+  fakes.whatsApp.faults.next(patient.phone, 'hang');
+  server.clock.set(SUNDAY);
+  const hanging = server.ctx.jobs.runNow('send-whatsapp');
+  await expect.poll(chat).toHaveLength(1);
+  await server.ctx.jobs.runNow('send-email');
+  expect(await log()).toEqual([expect.stringContaining('whatsapp scheduled'), '01-31 11:00 email sent']);
+
+  await fakes.whatsApp.report(server.url, chat()[0], 'delivered');
+  await hanging;
+  await deliver(server, '2027-01-31T11:10:00-06:00');
+  expect(chat()).toHaveLength(1);
+  await write('stop');
+  expect((await ok(api.get(`/api/patients/${patient.id}/channels`))).whatsapp).toBe('stopped');
+});
+
+test('the daily cap stops a flood', async () => {
+  const { practice, patient, chat } = await plan();
+  server.clock.set('2027-01-27T09:00:00-06:00');
+  for (const hour of [12, 13, 14, 15])
+    await practice.bookManually(`2027-02-02T${hour}:00:00`, { patientId: patient.id });
+  await deliver(server);
+  expect(chat()).toHaveLength(3);
+});
+
+test("a notice of the practice's own change waits for the morning", async () => {
+  const { api, id, chat } = await plan();
+  await ok(api.post(`/api/appointments/${id}/cancel`, {}));
+  await deliver(server, '2027-01-27T06:59:00-06:00');
+  expect(chat()).toEqual([]);
+  await deliver(server, '2027-01-27T07:00:00-06:00');
+  expect(chat()).toMatchObject([{ text: expect.stringContaining('cancelled') }]);
+});
+
+describe('a reply', () => {
+  test('by button sets attendance once, however often it is delivered', async () => {
+    const { api, id, chat, tap } = await remind();
+    const attendance = async () => (await ok(api.get(`/api/appointments/${id}`))).attendance;
+    await tap(chat()[0], 1, `first ${id}`);
+    expect(await attendance()).toBe('not_coming');
+    await tap(chat()[0], 0);
+    await tap(chat()[0], 1, `first ${id}`);
+    expect(await attendance()).toBe('coming');
+  });
+
+  test('by button says nothing about a time that the visit has moved to', async () => {
+    const { api, id, chat, tap } = await remind();
+    await ok(api.post(`/api/appointments/${id}/reschedule`, { startAt: '2027-02-04T09:00:00' }));
+    await tap(chat()[0], 0);
+    expect((await ok(api.get(`/api/appointments/${id}`))).attendance).toBe('unknown');
+  });
+
+  test('in words gets one automatic answer', async () => {
+    const { chat, write } = await remind();
+    await write('Hello?');
+    await write('It hurts');
+    expect(chat().slice(1)).toMatchObject([{ text: expect.stringMatching(/Nobody reads.*0100.*emergency/) }]);
+  });
+
+  test('of STOP covers the family at that number, until it sends START', async () => {
+    const { api, practice, patient, write } = await remind();
+    const son = await practice.addPatient(reachable({ name: 'Leo Ruiz', phone: patient.phone }));
+    const obstacle = async () => (await ok(api.get(`/api/patients/${son.id}/channels`))).whatsapp;
+    await write('STOP', `stop ${son.id}`);
+    expect(await obstacle()).toBe('stopped');
+    expect((await ok(api.get('/api/manual-messages?date=2027-02-01'))).items).toEqual([]);
+    await write('START');
+    await write('STOP', `stop ${son.id}`);
+    expect(await obstacle()).toBeNull();
+  });
+});
+
+test('the webhook answers only WhatsApp', async () => {
+  const handshake = (token) =>
+    server.api.get(`/webhooks/whatsapp?hub.mode=subscribe&hub.challenge=1158&hub.verify_token=${token}`);
+  expect(await handshake('verify-token')).toMatchObject({ status: 200, body: '1158' });
+  expect((await handshake('wrong')).status).toBe(403);
+  for (const headers of [{}, { 'x-hub-signature-256': `sha256=${'0'.repeat(64)}` }])
+    expect((await server.api.post('/webhooks/whatsapp', { entry: [] }, headers)).status).toBe(403);
+});
