@@ -10,8 +10,8 @@ export interface FakeRequest {
   body: string;
 }
 
-/** `hang` leaves the request unanswered. */
-export type FakeAnswer = { status: number; body: object; headers?: Record<string, string> } | 'hang';
+/** `hang` leaves the request unanswered, and `drop` cuts its connection. */
+export type FakeAnswer = { status: number; body: object; headers?: Record<string, string> } | 'hang' | 'drop';
 
 export async function serveJson(
   answer: (request: FakeRequest) => FakeAnswer | Promise<FakeAnswer>,
@@ -21,6 +21,7 @@ export async function serveJson(
     const url = new URL(request.url ?? '/', `http://${headers.host}`);
     const result = await answer({ method, url, headers, body: await text(request) });
     if (result === 'hang') return;
+    if (result === 'drop') return void response.destroy();
     response.writeHead(result.status, { 'content-type': 'application/json', ...result.headers });
     response.end(JSON.stringify(result.body));
   });

@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+import { deliver, reachable } from '../../../../e2e/fakes/providers';
+import { ok } from '../../testing/client';
+import { openPractice } from '../../testing/practice';
+import { useTestServer } from '../../testing/server';
+
+const server = useTestServer();
+
+async function runRecallAt(instant) {
+  server.clock.set(instant);
+  await server.ctx.jobs.runNow('invite-recalls');
+  await deliver(server);
+}
+
+/** A patient whose last visit, of a service with a six-month interval, was on this day. */
+async function seenOn(date, fields = {}) {
+  const practice = await openPractice(server, { service: { recallMonths: 6 } });
+  const patient = await practice.addPatient(reachable(fields));
+  const { id } = await practice.bookManually(`${date}T10:00:00`, { patientId: patient.id });
+  await ok(practice.api.post(`/api/appointments/${id}/complete`));
+  return {
+    ...practice,
+    patient,
+    lastVisitId: id,
+    invitations: () => server.mailTo(patient.email).flatMap(({ text }) => text.match(/\/recall\/\S+/) ?? []),
+    due: async () => (await ok(practice.api.get('/api/recalls'))).items,
+  };
+}
+
+test('one invitation goes in the daytime after the interval, and opens the page on that service', async () => {
+  const { invitations, slug, serviceId } = await seenOn('2026-08-01');
+  await runRecallAt('2027-01-31T12:00:00-06:00');
+  await runRecallAt('2027-02-01T23:00:00-06:00');
+  expect(invitations()).toEqual([]);
+  await runRecallAt('2027-02-02T07:05:00-06:00');
+  await runRecallAt('2027-02-03T07:05:00-06:00');
+  expect(invitations()).toHaveLength(1);
+  const { headers } = await server.api.get(invitations()[0]);
+  expect(headers.get('location')).toContain(`/${slug}?service=${serviceId}`);
+});
+
+test('a patient with something booked is not due', async () => {
+  const { patient, bookManually, invitations, due } = await seenOn('2026-08-01');
+  await bookManually('2027-02-10T10:00:00', { patientId: patient.id });
+  await runRecallAt('2027-02-02T12:00:00-06:00');
+  expect([invitations(), await due()]).toEqual([[], []]);
+});
+
+test('a backlog is listed, and is sent only when asked, once', async () => {
+  const { api, lastVisitId, invitations, due } = await seenOn('2026-07-20');
+  await runRecallAt('2027-01-27T12:00:00-06:00');
+  expect(invitations()).toEqual([]);
+  expect(await due()).toMatchObject([{ lastVisitId, invitedAt: null, reachable: true }]);
+
+  const invite = () => ok(api.post('/api/recalls/invite', { lastVisitIds: [lastVisitId] }));
+  expect((await Promise.all([invite(), invite()])).map(({ invited }) => invited).sort()).toEqual([0, 1]);
+  await deliver(server);
+  expect(invitations()).toHaveLength(1);
+});
+
+test('shortening the interval sends no backlog either', async () => {
+  const { api, serviceId, invitations, due } = await seenOn('2026-11-01');
+  server.clock.set('2027-02-10T12:00:00-06:00');
+  await ok(api.patch(`/api/services/${serviceId}`, { recallMonths: 3 }));
+  await runRecallAt('2027-02-10T13:05:00-06:00');
+  expect(await due()).toHaveLength(1);
+  expect(invitations()).toEqual([]);
+});
+
+test.each([{ consentEmail: false }, { blocked: true }])(
+  'a patient with %j is listed, and not invited',
+  async (fields) => {
+    const { invitations, due } = await seenOn('2026-08-01', fields);
+    await runRecallAt('2027-02-02T12:00:00-06:00');
+    expect(invitations()).toEqual([]);
+    expect(await due()).toMatchObject([{ reachable: false, invitedAt: null }]);
+  },
+);

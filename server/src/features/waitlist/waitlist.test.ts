@@ -1,0 +1,186 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { deliver, reachable } from '../../../../e2e/fakes/providers';
+import { ok } from '../../testing/client';
+import { openPractice } from '../../testing/practice';
+import { useTestServer } from '../../testing/server';
+
+const server = useTestServer();
+const MONDAY = '2027-02-01';
+const at = (time, date = MONDAY) => `${date}T${time}:00-06:00`;
+
+const offersTo = ({ email }) => server.mailTo(email).flatMap(({ text }) => text.match(/\/offer\/\S+/) ?? []);
+const answer = (link, choice) => server.api.post(link, new URLSearchParams({ answer: choice }));
+
+async function offer(minutesLater = 0) {
+  server.clock.advance(minutesLater);
+  await server.ctx.jobs.runNow('offer-openings');
+  await deliver(server);
+}
+
+async function openInDaytime() {
+  server.clock.set(at('10:00', '2027-01-27'));
+  const practice = await openPractice(server);
+  const { slug, serviceId, locationId, api } = practice;
+  const ask = (patient, wish) =>
+    server.api.post('/public/waitlist', {
+      slug,
+      serviceId,
+      locationId,
+      from: MONDAY,
+      to: MONDAY,
+      patient,
+      ...wish,
+    });
+  return {
+    ...practice,
+    ask,
+    async join(wish = {}, fields = {}) {
+      const patient = reachable({ name: `Patient ${randomUUID()}`, ...fields });
+      await ok(ask(patient, wish));
+      return patient;
+    },
+    async free(time = '10:00') {
+      const { manageToken } = await ok(practice.book(at(time)));
+      await ok(server.api.post(`/public/appointments/${manageToken}/cancel`, {}));
+      await offer();
+    },
+    waiting: async () => (await ok(api.get('/api/waitlist'))).items.map(({ patientName }) => patientName),
+    confirmed: async () => (await ok(api.get('/api/appointments?status=confirmed'))).items,
+  };
+}
+
+test('a freed time goes to the five who have waited longest, and to the next after half an hour', async () => {
+  const { join, free, slots } = await openInDaytime();
+  const people = [];
+  while (people.length < 7) people.push(await join());
+  const counts = () => people.map((person) => offersTo(person).length);
+  await free();
+  expect(await slots(MONDAY)).toContain(at('10:00'));
+  await offer(29);
+  expect(counts()).toEqual([1, 1, 1, 1, 1, 0, 0]);
+  await offer(1);
+  await offer(30);
+  expect(counts()).toEqual([1, 1, 1, 1, 1, 1, 1]);
+});
+
+test('of two who accept together one is booked, and the other keeps their place', async () => {
+  const { api, join, free, waiting, confirmed } = await openInDaytime();
+  const people = [await join(), await join()];
+  await free();
+  await Promise.all(people.map((person) => answer(offersTo(person)[0], 'accept')));
+
+  const visits = await confirmed();
+  expect(visits).toMatchObject([{ startAt: at('10:00'), origin: 'waitlist' }]);
+  const other = people.find(({ name }) => name !== visits[0].patient.name);
+  expect(await waiting()).toEqual([other.name]);
+  expect((await server.api.get(offersTo(other)[0])).body).toContain('This time has gone');
+  expect((await ok(api.get('/api/stats'))).fromWaitlist).toBe(1);
+});
+
+test('opening an offer books nothing, and accepting two offers together books one visit', async () => {
+  const { join, free, confirmed } = await openInDaytime();
+  const person = await join();
+  await free('10:00');
+  await free('14:00');
+  const links = offersTo(person);
+  expect((await server.api.get(links[0])).body).toContain('Take this time');
+  expect(await confirmed()).toEqual([]);
+  await Promise.all([...links, ...links].map((link) => answer(link, 'accept')));
+  expect(await confirmed()).toHaveLength(1);
+});
+
+test('no further round is sent once the time is taken', async () => {
+  const { join, free, book } = await openInDaytime();
+  for (let count = 0; count < 5; count++) await join();
+  const sixth = await join();
+  await free();
+  await ok(book(at('10:00')));
+  await offer(30);
+  expect(offersTo(sixth)).toEqual([]);
+});
+
+test('an offer respects dates, parts of the day and consent', async () => {
+  const { join, free } = await openInDaytime();
+  const people = [
+    await join({ dayParts: ['morning'] }),
+    await join({ dayParts: ['afternoon', 'evening'] }),
+    await join({ from: '2027-02-02', to: '2027-02-05' }),
+    await join({}, { consentEmail: false }),
+  ];
+  await free();
+  expect(people.map((person) => offersTo(person).length)).toEqual([1, 0, 0, 0]);
+});
+
+test('a person gets three offers a day at most, and none after leaving', async () => {
+  const { join, free, waiting } = await openInDaytime();
+  const [staying, leaving] = [await join(), await join()];
+  await free('09:00');
+  await answer(offersTo(leaving)[0], 'leave');
+  for (const time of ['11:00', '13:00', '15:00']) await free(time);
+  expect([offersTo(staying).length, offersTo(leaving).length]).toEqual([3, 1]);
+  expect(await waiting()).toEqual([staying.name]);
+});
+
+test('a time that staff free is offered only when they say so', async () => {
+  const { api, join, bookManually } = await openInDaytime();
+  const person = await join();
+  for (const time of ['09:00', '14:00'])
+    await ok(api.post(`/api/appointments/${(await bookManually(at(time))).id}/cancel`, {}));
+  await offer();
+  expect(offersTo(person)).toEqual([]);
+
+  const [morning, afternoon] = (await ok(api.get('/api/openings'))).items;
+  await ok(api.post(`/api/openings/${morning.id}`, { offer: false }));
+  await ok(api.post(`/api/openings/${afternoon.id}`, { offer: true }));
+  await offer();
+  expect(server.mailTo(person.email)).toMatchObject([{ subject: expect.stringContaining('14:00') }]);
+  expect((await ok(api.get('/api/openings'))).items).toEqual([]);
+});
+
+test('"cancel and offer" asks nothing more', async () => {
+  const { api, join, bookManually } = await openInDaytime();
+  const person = await join();
+  await ok(api.post(`/api/appointments/${(await bookManually(at('09:00'))).id}/cancel-and-offer`, {}));
+  await offer();
+  expect(offersTo(person)).toHaveLength(1);
+});
+
+test('an earlier time moves the existing visit past its cutoff, and frees the old time for the next', async () => {
+  const { api, book, join, bookManually, confirmed } = await openInDaytime();
+  const patient = reachable();
+  const { appointmentId, manageUrl } = await ok(book(at('15:00'), { patient }));
+  await server.api.post(`${manageUrl}/earlier`, new URLSearchParams({ wanted: 'true' }));
+  const next = await join({ dayParts: ['afternoon'] });
+  const { id } = await bookManually(at('11:00'));
+  server.clock.set(at('08:00'));
+  await ok(api.post(`/api/appointments/${id}/cancel-and-offer`, {}));
+  await offer();
+
+  await answer(offersTo(patient)[0], 'accept');
+  expect(await confirmed()).toMatchObject([{ id: appointmentId, startAt: at('11:00') }]);
+  await offer();
+  expect(offersTo(next)).toHaveLength(1);
+});
+
+test('asking again keeps the place in the queue, and an entry expires after its last date', async () => {
+  const { ask, join, waiting } = await openInDaytime();
+  const [first, second] = [await join(), await join()];
+  await ok(ask(first, { to: '2027-02-02' }));
+  expect(await waiting()).toEqual([first.name, second.name]);
+  server.clock.set(at('00:00', '2027-02-02'));
+  expect(await waiting()).toEqual([first.name]);
+});
+
+test('joining has the guards of a booking, and a refusal stores nothing', async () => {
+  const { api, ask, addPatient, waiting } = await openInDaytime();
+  for (const wish of [{ website: 'spam' }, { from: '2027-01-01', to: '2027-01-02' }, { to: '2029-01-01' }])
+    expect((await ask(reachable(), wish)).status).toBe(400);
+  expect((await ask(reachable(), { serviceId: (await openPractice(server)).serviceId })).status).toBe(404);
+  expect((await ok(api.get('/api/patients'))).items).toEqual([]);
+
+  const blocked = reachable();
+  await addPatient({ ...blocked, blocked: true });
+  expect((await ask(blocked)).status).toBe(201);
+  expect(await waiting()).toEqual([]);
+});
