@@ -12,7 +12,7 @@ import { Stack } from '../ui/layout';
 import { Logo } from '../ui/standalone';
 import { Icon, Text } from '../ui/text';
 import { useColours, useIsWide } from '../ui/theme';
-import { type Section, screensFor, sectionOf, sections } from './screens';
+import { type Section, screensFor, sectionOf, sections } from './places';
 import { text } from './text';
 
 export function Menu({

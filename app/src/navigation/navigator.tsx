@@ -16,7 +16,8 @@ import { basePath, linkPrefix } from '../platform/host';
 import { Chrome } from '../ui/screen';
 import { useColours, useIsDark, useIsWide } from '../ui/theme';
 import { Menu } from './menu';
-import { components, places, type Section, screensFor, sectionOf } from './screens';
+import { places, type Section, screensFor, sectionOf } from './places';
+import { components } from './screens';
 import { text } from './text';
 
 const Drawer = createDrawerNavigator();

@@ -1,6 +1,17 @@
 import { attendances, statuses } from '../status';
 import { note, reason } from './appointment';
-import { boolean, count, id, instant, language, line, string, text, token } from './fields';
+import {
+  boolean,
+  count,
+  id,
+  instant,
+  instantWithOffset,
+  language,
+  line,
+  string,
+  text,
+  token,
+} from './fields';
 import { typedPatient } from './patient';
 import { array, type Infer, nullable, object, oneOf, optional } from './shape';
 
@@ -45,7 +56,7 @@ export const pageBooking = object({
   slug: line(100),
   serviceId: id,
   locationId: id,
-  startAt: instant,
+  startAt: instantWithOffset,
   patient: typedPatient,
   note,
   language: optional(language),
@@ -89,5 +100,5 @@ export const managedAppointment = object({
 export type ManagedAppointment = Infer<typeof managedAppointment>;
 
 export const patientCancellation = object({ reason });
-export const patientMove = object({ startAt: instant });
+export const patientMove = object({ startAt: instantWithOffset });
 export const patientReply = object({ attendance: oneOf(['coming', 'not_coming']) });

@@ -86,7 +86,17 @@ export const instantOrWallClock: Shape<string> = refine(
   problems.instant,
 ).description("RFC 3339; without an offset, the professional's wall clock");
 
-export const instant = refine(instantOrWallClock, hasOffset, problems.offset).description('RFC 3339');
+export const instantWithOffset = refine(instantOrWallClock, hasOffset, problems.offset).description(
+  'RFC 3339',
+);
+
+/** As the server writes it, in a reply or a cursor. */
+export const instant: Shape<string> = refine(
+  Joi.string(),
+  (value) =>
+    dateTime.test(value.slice(10)) && hasOffset(value) && isLocalDate(value.slice(0, 10)) && value > '1',
+  problems.instant,
+).description('RFC 3339');
 
 export const pageFields = { cursor: optional(token), limit: withDefault(integer(1, 500), 100) };
 

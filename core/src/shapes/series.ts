@@ -1,5 +1,5 @@
 import { appointment, manualBookingFields, notify } from './appointment';
-import { boolean, count, id, instant, instantOrWallClock, integer, localDate } from './fields';
+import { boolean, count, id, instant, instantOrWallClock, integer, localDate, string } from './fields';
 import { array, type Infer, nullable, object, optional, withDefault } from './shape';
 import { warningList } from './slots';
 
@@ -38,7 +38,7 @@ export type SeriesMove = Infer<typeof seriesMove>;
 export const seriesPreview = object({
   occurrences: array(
     object({
-      date: localDate.description('The date in the pattern'),
+      date: string.description('The date in the pattern'),
       startAt: nullable(instant).description('Null when left out'),
       warnings: warningList,
     }),

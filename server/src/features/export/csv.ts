@@ -18,8 +18,10 @@ type Cell = string | number | boolean | null;
 type Column<Row> = [heading: keyof typeof text, value: (row: Row) => Cell];
 
 /** Where decimals take a comma, Excel expects semicolons between cells. */
-const usesDecimalComma = (practice: Professional): boolean =>
-  (0.5).toLocaleString(new Intl.Locale(`und-${countryOf(practice)}`).maximize()).includes(',');
+function usesDecimalComma(practice: Professional): boolean {
+  const { language, region } = new Intl.Locale(`und-${countryOf(practice)}`).maximize();
+  return (0.5).toLocaleString(`${language}-${region}`).includes(',');
+}
 
 /** Reads in batches, so that a large export neither fills the memory nor holds up bookings. */
 async function* toCsv<Row>(

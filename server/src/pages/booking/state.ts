@@ -1,15 +1,26 @@
 import { dayParts } from '@careslot/core/day-parts';
 import type { Phrase } from '@careslot/core/language';
 import type { PublicProfile } from '@careslot/core/shapes/booking';
-import { id, instant, language, localDate, string, token } from '@careslot/core/shapes/fields';
+import { id, instantWithOffset, language, localDate, string, token } from '@careslot/core/shapes/fields';
 import { array, type Infer, object, oneOf, optional, type Shape } from '@careslot/core/shapes/shape';
 import type { FieldProblems } from '@careslot/core/shapes/validate';
+import Joi from 'joi';
 import type { Month } from '../ui/month';
 
 /** Links get mangled and gain tracking parameters, so whatever can't be read counts as not chosen. */
-const lenient = <T>(shape: Shape<T>): Shape<T | undefined> => optional(shape).failover(() => undefined);
+const lenient = <T>(shape: Shape<T>): Shape<T | undefined> =>
+  optional(
+    Joi.any().custom((value) => {
+      const read = shape.validate(value);
+      return read.error ? undefined : read.value;
+    }),
+  );
 
-export const timeFields = { lang: lenient(language), date: lenient(localDate), start: lenient(instant) };
+export const timeFields = {
+  lang: lenient(language),
+  date: lenient(localDate),
+  start: lenient(instantWithOffset),
+};
 
 export const choices = object({
   ...timeFields,

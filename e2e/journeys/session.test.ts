@@ -1,0 +1,97 @@
+import { TOTP } from 'otpauth';
+import { expect, test } from 'vitest';
+import { lastCode, signUp } from '../../server/src/testing/accounts';
+import { ok } from '../../server/src/testing/client';
+import { setUpPractice } from '../../server/src/testing/practice';
+import { useTestServer } from '../../server/src/testing/server';
+import { checkbox, expectAccessible, link, press, see, type, useBrowser } from '../support/browser';
+
+const server = useTestServer();
+const tabs = useBrowser();
+
+async function professional() {
+  const account = await signUp(server);
+  await (await setUpPractice(server.url, account.api)).addPatient({ name: 'Secret Person' });
+  return account;
+}
+
+async function signIn(app, email, password = 'a long password') {
+  await type(app, 'Email', email);
+  await type(app, 'Password', password);
+  await press(app, 'Sign in');
+}
+
+const stored = (app, where) => app.evaluate(`JSON.stringify({ ...${where}Storage })`);
+
+test.each([false, true])(
+  "patients' data never outlives the tab, the token only when asked (%s), and the end of a session wipes both",
+  async (remember) => {
+    const { email, api } = await professional();
+    const app = await tabs.open(`${server.url}/app/patients`);
+    if (remember) await checkbox(app, 'Keep me signed in').click();
+    await signIn(app, email);
+    await see(app, 'Secret Person');
+    await expect.poll(() => stored(app, 'session')).toContain('Secret Person');
+    expect([
+      /Secret Person/.test(await stored(app, 'local')),
+      /token/.test(await stored(app, 'local')),
+    ]).toEqual([false, remember]);
+
+    await ok(api.post('/auth/signout-everywhere'));
+    await see(app, 'Welcome back');
+    expect((await stored(app, 'session')) + (await stored(app, 'local'))).not.toMatch(/Secret Person|token/);
+  },
+);
+
+test("a timeout offers a retry, a wrong password shows the server's message, and a forgotten one can be reset", async () => {
+  const { email } = await professional();
+  const app = await tabs.open('about:blank');
+  await app.clock.install();
+  await app.goto(`${server.url}/app`);
+  await see(app, 'Welcome back');
+  await expectAccessible(app);
+  await app.route('**/auth/signin', () => {}, { times: 1 });
+  await Promise.all([app.waitForRequest('**/auth/signin'), signIn(app, email, 'wrong password')]);
+  await app.clock.fastForward(15_000);
+  await press(app, 'Try again');
+  await see(app, 'The email or password is not right');
+
+  await press(app, 'Forgot your password?');
+  await type(app, 'Email', email);
+  await press(app, 'Send the code');
+  await see(app, 'Check your email');
+  await type(app, 'Code', lastCode(server, email));
+  await type(app, 'New password', 'another long one');
+  await press(app, 'Set the password');
+  await see(app, 'No appointments today');
+});
+
+test('two-step sign-in is turned on and asked for, and the account is then deleted from the web', async () => {
+  const { email, token } = await professional();
+  const app = await tabs.open(`${server.url}/app/settings/two-step`, { token });
+  await type(app, 'Current password', 'a long password');
+  await press(app, 'Turn on');
+  const totp = new TOTP({ secret: await app.getByText(/^[A-Z2-7]{32}$/).textContent() });
+  const code = () => totp.generate({ timestamp: server.clock.now().getTime() });
+  await type(app, 'Code from the app', code());
+  await press(app, 'Turn on');
+  await press(app, 'Done');
+  await press(app, 'Sign out');
+  await see(app, 'Welcome back');
+
+  server.clock.advance(2);
+  await app.goto(`${server.url}/delete-account`);
+  await link(app, 'Sign in and delete').click();
+  await signIn(app, email);
+  await type(app, 'Code', code());
+  await press(app, 'Verify');
+  const [download] = await Promise.all([
+    app.waitForEvent('download'),
+    press(app, 'Download all my records first'),
+  ]);
+  expect(download.suggestedFilename()).toBe('careslot.json');
+  await type(app, 'Current password', 'a long password');
+  await press(app, 'Delete my account');
+  await press(app.getByRole('dialog'), 'Delete my account');
+  await see(app, 'Your account is closed');
+});

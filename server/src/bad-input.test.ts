@@ -1,0 +1,145 @@
+import { zipSync } from 'fflate';
+import sharp from 'sharp';
+import { beforeAll, expect, test } from 'vitest';
+import { routes } from './app';
+import { seededRandom } from './demo/people';
+import { toJsonSchema } from './infra/http/openapi';
+import { fillPractice } from './testing/busy-practice';
+import { dumpTables } from './testing/dump';
+import { newOwner } from './testing/practice';
+import { sampleFor, sendSample } from './testing/route-samples';
+import { useTestServer } from './testing/server';
+
+const server = useTestServer();
+
+const nested = JSON.parse(`${'['.repeat(1500)}${']'.repeat(1500)}`);
+const oddTexts = [
+  'a\u0000b',
+  '\ud800',
+  "'; drop table patients; --",
+  '<script>',
+  '%',
+  ' ',
+  '\u200b',
+  '\ufdfa'.repeat(120),
+  '漢'.repeat(120),
+  'x'.repeat(5000),
+  '__proto__',
+];
+const oddTimes = [
+  '0000-00-00',
+  '1990-01-01',
+  '2199-12-31',
+  '2027-02-30',
+  '1990-01-01T00:00:00+23:59',
+  '2199-12-31T23:59:59-23:59',
+  '2027-03-14T02:30',
+  '9999-12-31T00:00:00Z',
+];
+const oddValues = [
+  null,
+  true,
+  -1,
+  0,
+  1.5,
+  2 ** 31,
+  2 ** 53,
+  1e308,
+  [],
+  [null],
+  [{}],
+  [[]],
+  { toString: 1 },
+  nested,
+];
+const cursors = ['null', '1e400', '{"key":"\\u0000","id":1}', '{"startAt":"x"}', '99999999999999999999'].map(
+  (json) => Buffer.from(json).toString('base64url'),
+);
+
+let owner;
+let practice;
+
+beforeAll(async () => {
+  owner = await newOwner(server);
+  practice = await fillPractice(server, owner.api, 'sample', 'samplepatient');
+});
+
+const printable = (value) => (typeof value === 'object' ? JSON.stringify(value) : value);
+
+/** Requests that are right in everything but one field. */
+function* oddRequestsFor(route, random) {
+  const sample = sampleFor(route, practice);
+  const some = (values, count) =>
+    Array.from({ length: count }, () => values[Math.floor(random() * values.length)]);
+  for (const part of ['params', 'query', 'body']) {
+    for (const field of Object.keys((route[part] && toJsonSchema(route[part]).properties) ?? {})) {
+      const suited = /At$|^(from|to|until|date|start|birthDate)$/.test(field)
+        ? some(oddTimes, 4)
+        : some(oddTexts, 1);
+      for (const value of [oddTexts[0], ...some(oddValues, 1), ...(field === 'cursor' ? cursors : suited)]) {
+        yield {
+          ...sample,
+          [part]: {
+            ...sample[part],
+            [field]: part === 'body' && route.accepts !== 'form' ? value : printable(value),
+          },
+        };
+      }
+    }
+  }
+  if (route.body && route.accepts !== 'form')
+    for (const body of [null, 'text', nested]) yield { ...sample, body };
+}
+
+test('odd values in any field of any route never give a 5xx, and a refusal stores nothing', async () => {
+  const random = seededRandom(8);
+  // Every write to a practice leaves an event, so the newest event says whether there was one.
+  const newestEvent = async () =>
+    (
+      await server.ctx.db
+        .selectFrom('events')
+        .select('id')
+        .where('professionalId', '=', owner.id)
+        .where('data', '@>', '{"type":"changed"}')
+        .orderBy('id', 'desc')
+        .limit(1)
+        .executeTakeFirst()
+    ).id;
+  const deletesLast = routes.toSorted(
+    (a, b) => Number(a.method === 'DELETE') - Number(b.method === 'DELETE'),
+  );
+  for (const route of deletesLast) {
+    for (const request of oddRequestsFor(route, random)) {
+      const before = route.method === 'GET' || (await newestEvent());
+      const { status } = await sendSample(server.url, route, request, owner.api.headers);
+      const what = `${route.method} ${route.path} ${JSON.stringify(request).slice(0, 400)}`;
+      expect(status, what).toBeLessThan(500);
+      if (status >= 400 && route.method !== 'GET') expect(await newestEvent(), what).toBe(before);
+    }
+  }
+}, 180_000);
+
+test('broken JSON, a poisoned prototype and a broken address each get a clear answer', async () => {
+  const send = (body) =>
+    owner.api.post('/api/locations', Buffer.from(body), { 'content-type': 'application/json' });
+  for (const body of [
+    '{',
+    '{"__proto__":{"admin":true}}',
+    `{"name":${'['.repeat(40_000)}${']'.repeat(40_000)}}`,
+  ])
+    expect((await send(body)).body.code).toBe('invalid');
+  expect((await server.api.get('/%zz')).status).toBe(400);
+  expect((await server.api.get('/app/assets/..%2f..%2fmain.js')).status).toBe(404);
+});
+
+test('an image bomb and a zip bomb are refused, and store nothing', async () => {
+  const stored = async () => (await dumpTables(server.ctx.db, ['public'])).patients;
+  const before = await stored();
+  const image = await sharp({ create: { width: 7500, height: 7500, channels: 3, background: 'black' } })
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+  expect((await owner.api.put('/api/profile/photo', image)).status).toBe(400);
+  const zip = zipSync({ 'xl/workbook.xml': new Uint8Array(160_000_000) }, { level: 1 });
+  expect((await owner.api.post('/api/patients/import', zip)).status).toBe(413);
+  expect(await stored()).toEqual(before);
+});

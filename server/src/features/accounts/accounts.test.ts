@@ -1,0 +1,162 @@
+import { decodeJwt } from 'jose';
+import { TOTP } from 'otpauth';
+import { describe, expect, test } from 'vitest';
+import { lastCode, signUp, withToken } from '../../testing/accounts';
+import { ok } from '../../testing/client';
+import { openEventStream } from '../../testing/event-stream';
+import { useTestServer } from '../../testing/server';
+
+const server = useTestServer({ env: { SIGNUP_ALLOWED: '@clinic.example, guest@other.example' } });
+
+const newEmail = () => `${crypto.randomUUID()}@clinic.example`;
+const password = 'a long password';
+const post = (path, body) => server.api.post(`/auth/${path}`, body);
+
+test("a verified account has a profile whose authSub is the token's subject, and signs in in any letter case", async () => {
+  const { email, api, token } = await signUp(server);
+  expect(await ok(api.get('/api/profile'))).toMatchObject({
+    authSub: decodeJwt(token).sub,
+    published: false,
+    minNoticeMin: 120,
+    horizonDays: 60,
+    cancelCutoffMin: 1440,
+  });
+  expect(await ok(post('signin', { email: email.toUpperCase(), password }))).toEqual({
+    token: expect.any(String),
+  });
+});
+
+test('known and unknown addresses get the same answers, and a known one no code', async () => {
+  const { email } = await signUp(server);
+  const answersFor = async (address) =>
+    [
+      await post('signup', { email: address, password: 'another password' }),
+      await post('signin', { email: address, password: 'another password' }),
+      await post('forgot', { email: address }),
+    ].map(({ status, body }) => [status, body]);
+  expect(await answersFor(email)).toEqual(await answersFor(newEmail()));
+  expect(server.mailTo(email)[1].text).not.toMatch(/\b\d{6}\b/);
+  await ok(post('signin', { email, password }));
+});
+
+describe('an emailed code', () => {
+  test('activates only the password that it was sent for, once', async () => {
+    const email = newEmail();
+    await ok(post('signup', { email, password }));
+    const own = lastCode(server, email);
+    await ok(post('signup', { email, password: "a stranger's password" }));
+    expect((await post('verify', { email, password, code: lastCode(server, email) })).status).toBe(400);
+    await ok(post('verify', { email, code: own }));
+    expect((await post('verify', { email, code: own })).status).toBe(400);
+    expect((await post('signin', { email, password: "a stranger's password" })).status).toBe(401);
+    await ok(post('signin', { email, password }));
+  });
+
+  test.each([
+    [
+      'after five wrong tries',
+      async (email, code) => {
+        for (let tries = 0; tries < 5; tries++)
+          await post('verify', { email, code: code === '000000' ? '000001' : '000000' });
+      },
+    ],
+    ['after ten minutes', () => server.clock.advance(10)],
+  ])('is dead %s', async (_name, spoil) => {
+    const email = newEmail();
+    await ok(post('signup', { email, password }));
+    const code = lastCode(server, email);
+    await spoil(email, code);
+    expect((await post('verify', { email, code })).body.fields).toHaveProperty('code');
+  });
+});
+
+test('wrong passwords and emails are throttled, and right passwords are not', async () => {
+  const { email } = await signUp(server);
+  const statuses = async (count, path, body) => {
+    const seen = [];
+    for (let index = 0; index < count; index++) seen.push((await post(path, body)).status);
+    return seen;
+  };
+  expect(await statuses(12, 'signin', { email, password })).not.toContain(429);
+  expect((await statuses(11, 'signin', { email, password: 'wrong' })).slice(9)).toEqual([401, 429]);
+  expect((await statuses(6, 'forgot', { email })).slice(4)).toEqual([202, 429]);
+  server.clock.advance(15);
+  await ok(post('signin', { email, password }));
+});
+
+test.each([
+  ['signing out', ({ api }) => api.post('/auth/signout'), 200],
+  ['signing out everywhere', ({ api }) => api.post('/auth/signout-everywhere'), 401],
+  [
+    'a reset',
+    async ({ email }) => {
+      await post('forgot', { email });
+      return post('reset', { email, code: lastCode(server, email), password: 'a new password' });
+    },
+    401,
+  ],
+  ['deleting the account', ({ api }) => api.delete('/auth/account', { password }), 401],
+])('%s ends the token and its open stream at once', async (_name, end, otherStatus) => {
+  const account = await signUp(server);
+  const other = withToken(server, await ok(post('signin', { email: account.email, password })));
+  const stream = await openEventStream(server.url, account.api.headers);
+  await ok(end(account));
+  await stream.ended;
+  expect([(await account.api.get('/api/profile')).status, (await other.get('/api/profile')).status]).toEqual([
+    401,
+    otherStatus,
+  ]);
+});
+
+test('changing the password needs the old one and keeps only this session, which lasts 30 days', async () => {
+  const { email, api } = await signUp(server);
+  const other = withToken(server, await ok(post('signin', { email, password })));
+  expect(
+    (await api.post('/auth/password', { password: 'wrong', newPassword: 'a new password' })).status,
+  ).toBe(403);
+  await ok(api.post('/auth/password', { password, newPassword: 'a new password' }));
+  expect([(await api.get('/api/account')).status, (await other.get('/api/account')).status]).toEqual([
+    200, 401,
+  ]);
+  server.clock.advance(30 * 1440);
+  expect((await api.get('/api/account')).status).toBe(401);
+});
+
+test('with two steps, neither a password nor a reset is enough, and each code works once', async () => {
+  const { email, api } = await signUp(server);
+  const { ticket, secret } = await ok(api.post('/auth/two-step/begin', { password }));
+  const codeNow = () => new TOTP({ secret }).generate({ timestamp: server.clock.now().getTime() });
+  const { recoveryCodes } = await ok(api.post('/auth/two-step/enable', { ticket, code: codeNow() }));
+  const secondStep = async (code) => {
+    const first = await ok(post('signin', { email, password }));
+    expect(first.token).toBeUndefined();
+    return (await post('second-step', { ticket: first.ticket, code })).status;
+  };
+  server.clock.advance(2);
+  const code = codeNow();
+  const tries = [
+    await secondStep('abc'),
+    await secondStep(code),
+    await secondStep(code),
+    await secondStep(recoveryCodes[0].toUpperCase()),
+    await secondStep(recoveryCodes[0]),
+  ];
+  expect(tries).toEqual([400, 200, 400, 200, 400]);
+
+  await ok(post('forgot', { email }));
+  expect(await ok(post('reset', { email, code: lastCode(server, email), password }))).toEqual({
+    ticket: expect.any(String),
+  });
+  expect(JSON.stringify(await server.ctx.db.selectFrom('accounts').selectAll().execute())).not.toContain(
+    secret,
+  );
+});
+
+test('only the listed addresses and domains may sign up', async () => {
+  const statusFor = async (email) => (await post('signup', { email, password })).status;
+  expect([
+    await statusFor('guest@other.example'),
+    await statusFor('else@other.example'),
+    await statusFor('a@evilclinic.example'),
+  ]).toEqual([202, 403, 403]);
+});

@@ -1,0 +1,146 @@
+import { request } from 'node:http';
+import { gzipSync } from 'node:zlib';
+import { expect, test } from 'vitest';
+import { ok } from '../testing/client';
+import { dumpTables } from '../testing/dump';
+import { newOwner, openPractice } from '../testing/practice';
+import { useTestServer } from '../testing/server';
+
+const server = useTestServer();
+
+const NINE = '2027-02-01T09:00:00-06:00';
+const pageOf = (practice, query = {}) => `/${practice.slug}?${new URLSearchParams(query)}`;
+
+const statusAt = (host) =>
+  new Promise((resolve) =>
+    request(server.url, { headers: { host } }, (response) => resolve(response.resume().statusCode)).end(),
+  );
+
+test('the page is at its path and its subdomain, an old slug redirects, and an unpublished one is not there', async () => {
+  const practice = await openPractice(server, { profile: { slug: 'dr-before' } });
+  await ok(practice.api.patch('/api/profile', { slug: 'dr-after' }));
+  expect([
+    await statusAt('dr-after.localhost'),
+    await statusAt('dr-before.localhost'),
+    await statusAt('nobody.localhost'),
+  ]).toEqual([200, 302, 404]);
+  expect((await server.api.get('/dr-before?lang=es&utm_source=x')).headers.get('location')).toBe(
+    `${server.url}/dr-after?lang=es`,
+  );
+  await ok(practice.api.patch('/api/profile', { published: false }));
+  expect(await server.api.get('/dr-after')).toMatchObject({
+    status: 404,
+    body: expect.stringContaining('This page is not available'),
+  });
+});
+
+test('a day full of times weighs under 30 kB, loads nothing else, and has a link preview with its text escaped once', async () => {
+  const rules = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '00:00', end: '24:00' }));
+  const practice = await openPractice(server, {
+    rules,
+    service: { stepMin: 5 },
+    profile: { name: "Zoë O'Neil & <Hija>" },
+  });
+  const html = await ok(server.api.get(pageOf(practice, { date: '2027-02-01' })));
+  expect(gzipSync(html).length).toBeLessThan(30_000);
+  expect(html).not.toMatch(/ src=|rel="stylesheet"|<Hija>/);
+  expect(html).toContain('<meta property="og:title" content="Zoë O\'Neil &amp; &lt;Hija> · Dentist"');
+});
+
+test("the language is the visitor's choice, then their browser's, then the practice's", async () => {
+  const practice = await openPractice(server, { profile: { language: 'pt' } });
+  const languageOf = async (query, browser) =>
+    /<html lang="(.+?)"/.exec(
+      await ok(server.api.get(pageOf(practice, query), { 'accept-language': browser })),
+    )[1];
+  expect([
+    await languageOf({ lang: 'en' }, 'es'),
+    await languageOf({ lang: 'xx' }, 'fr, es-MX;q=0.8'),
+    await languageOf({}, 'fr'),
+  ]).toEqual(['en', 'es', 'pt-BR']);
+});
+
+test('it opens on the first free day, and an empty month says why and leads there', async () => {
+  const practice = await openPractice(server);
+  await ok(practice.api.post('/api/time-off', { from: '2027-01-01', to: '2027-03-02' }));
+  expect(await ok(server.api.get(pageOf(practice)))).toContain('<h3>Wednesday, March 3</h3>');
+  expect(await ok(server.api.get(pageOf(practice, { date: '2027-02-01' })))).toMatch(
+    /no hours for online booking this month.*date=2027-03-03.*Next free day/,
+  );
+});
+
+test('sending the form twice books once, and promises no email that cannot be sent', async () => {
+  const practice = await openPractice(server);
+  const form = new URLSearchParams({
+    intent: 'book',
+    key: 'k',
+    name: 'Ana',
+    email: 'ana@example.com',
+    consentEmail: 'on',
+    phone: '',
+    website: '',
+  });
+  for (let times = 0; times < 2; times++) {
+    const html = await ok(server.api.post(pageOf(practice, { start: NINE }), form));
+    expect([html.includes('Your appointment is confirmed'), html.includes('by email')]).toEqual([
+      true,
+      false,
+    ]);
+  }
+  expect((await ok(practice.api.get('/api/appointments'))).items).toHaveLength(1);
+});
+
+test('only booking pages may be framed, and manage pages are never cached, indexed or sent as a referrer', async () => {
+  const practice = await openPractice(server);
+  const { manageUrl } = await ok(practice.book(NINE));
+  const headersOf = async (url) => Object.fromEntries((await server.api.get(url)).headers);
+  expect((await headersOf(pageOf(practice)))['content-security-policy']).toMatch(
+    /^default-src 'none';.* script-src 'sha256-[^ ]+';.*frame-ancestors \*$/,
+  );
+  for (const url of [manageUrl, '/app', '/'])
+    expect((await headersOf(url))['content-security-policy']).toContain("frame-ancestors 'none'");
+  expect(await headersOf(manageUrl)).toMatchObject({
+    'cache-control': 'no-store',
+    'x-robots-tag': 'noindex, nofollow',
+    'referrer-policy': 'no-referrer',
+  });
+  expect(await ok(server.api.get(`${manageUrl}/appointment.ics`))).toContain('DTSTART:20270201T150000Z');
+});
+
+test('a scanner that opens every link of an email, and every link behind those, changes nothing', async () => {
+  const practice = await openPractice(server);
+  await ok(
+    practice.book(NINE, { patient: { name: 'Ana', email: 'scanned@example.com', consentEmail: true } }),
+  );
+  for (const channel of ['email', 'push']) await server.ctx.jobs.runNow(`send-${channel}`);
+  const before = await dumpTables(server.ctx.db, ['public']);
+  const links = server.mailTo('scanned@example.com')[0].text.match(/http\S+/g);
+  for (const link of [...links])
+    links.push(
+      ...[...(await ok(server.api.get(link))).matchAll(/(?:href|action)="(\/.+?)"/g)].map(
+        ([, path]) => server.url + path,
+      ),
+    );
+  expect(links.length).toBeGreaterThan(6);
+  for (const link of links)
+    for (const method of ['GET', 'HEAD']) await (await fetch(link, { method })).text();
+  expect(await dumpTables(server.ctx.db, ['public'])).toEqual(before);
+});
+
+test('a preview works before publishing, books nothing and expires', async () => {
+  const practice = await openPractice(server, { profile: { published: false } });
+  const { url } = await ok(practice.api.get('/api/page-preview'));
+  expect(await ok(server.api.get(url))).toContain('09:15');
+  await ok(
+    server.api.post(
+      `${url}?${new URLSearchParams({ start: NINE })}`,
+      new URLSearchParams({ intent: 'book', name: 'Ana', email: 'ana@example.com' }),
+    ),
+  );
+  expect((await ok(practice.api.get('/api/appointments'))).items).toEqual([]);
+  expect(
+    await ok(server.api.get((await ok((await newOwner(server)).api.get('/api/page-preview'))).url)),
+  ).toContain('Nothing can be booked');
+  server.clock.advance(120);
+  expect((await server.api.get(url)).status).toBe(404);
+});

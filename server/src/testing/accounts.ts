@@ -1,0 +1,24 @@
+import { type Client, createClient, ok } from './client';
+import type { TestServer } from './server';
+
+export const lastCode = (server: TestServer, email: string): string | undefined =>
+  server
+    .mailTo(email)
+    .at(-1)
+    ?.text.match(/\b\d{6}\b/)?.[0];
+
+export const withToken = (
+  { url }: TestServer,
+  { token }: { token: string },
+  headers: Record<string, string> = {},
+): Client => createClient(url, { authorization: `Bearer ${token}`, ...headers });
+
+/** An account made as a person makes one. Its password is "a long password". */
+export async function signUp(
+  server: TestServer,
+  email = `${crypto.randomUUID()}@clinic.example`,
+): Promise<{ email: string; token: string; api: Client }> {
+  await ok(server.api.post('/auth/signup', { email, password: 'a long password' }));
+  const { token } = await ok(server.api.post('/auth/verify', { email, code: lastCode(server, email) }));
+  return { email, token, api: withToken(server, { token }) };
+}

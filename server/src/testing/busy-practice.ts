@@ -1,0 +1,98 @@
+import { signedLink } from '../infra/links';
+import { type Client, ok } from './client';
+import { newStaff, type PracticeSetUp, setUpPractice, type TestAccount } from './practice';
+import type { TestServer } from './server';
+
+export interface BusyPractice extends PracticeSetUp {
+  id: string;
+  staff: TestAccount;
+  /** One of each kind of record, by the name that routes and fields have for it. */
+  ids: Record<string, string>;
+  tokens: Record<'manage' | 'offer' | 'recall' | 'unsubscribe', string>;
+}
+
+/** A practice with something in every feature. Every text about the practice holds `mark`, and about its one patient `patientMark`. */
+export async function fillPractice(
+  server: TestServer,
+  api: Client,
+  mark: string,
+  patientMark: string,
+): Promise<BusyPractice> {
+  const practice = await setUpPractice(server.url, api, {
+    profile: { name: `Dr ${mark}`, bio: mark, slug: `dr-${mark}` },
+    location: { name: mark, address: mark },
+    service: { name: mark, recallMonths: 1 },
+  });
+  const { id } = await ok(api.get('/api/profile'));
+  const { slug, serviceId, locationId } = practice;
+  const made = async (path: string, body: unknown) => ok(api.post(`/api/${path}`, body));
+  const patient = { name: `Ana ${patientMark}`, email: `${patientMark}@example.com`, consentEmail: true };
+
+  const booked = await ok(practice.book('2027-02-01T09:00:00-06:00', { patient, note: patientMark }));
+  const { patientId } = await ok(api.get(`/api/appointments/${booked.appointmentId}`));
+  await ok(api.patch(`/api/patients/${patientId}`, { notes: patientMark }));
+  const series = await made('series', {
+    patientId,
+    serviceId,
+    locationId,
+    startAt: '2027-02-02T09:00',
+    everyWeeks: 1,
+    count: 2,
+    note: patientMark,
+  });
+  await ok(
+    server.api.post('/public/waitlist', {
+      slug,
+      serviceId,
+      locationId,
+      from: '2027-02-01',
+      to: '2027-02-28',
+      patient,
+    }),
+  );
+  const other = await ok(practice.book('2027-02-03T09:00:00-06:00'));
+  await ok(server.api.post(`/public/appointments/${other.manageToken}/cancel`));
+  await made(`appointments/${(await practice.bookManually('2027-02-04T09:00')).id}/cancel`, {});
+  await ok(api.put(`/api/locations/${locationId}/dates/2027-02-06`, { ranges: [] }));
+  for (const sweeper of ['offer-openings', 'send-email', 'send-push']) await server.ctx.jobs.runNow(sweeper);
+
+  const first = async (path: string): Promise<string> => (await ok(api.get(`/api/${path}`))).items[0].id;
+  const idIn = async (table: 'offers' | 'messages'): Promise<string> =>
+    (
+      await server.ctx.db
+        .selectFrom(table)
+        .select('id')
+        .where('professionalId', '=', id)
+        .executeTakeFirstOrThrow()
+    ).id;
+  const invitation = await made('staff', { email: `desk-${mark}@example.com` });
+  const token = (kind: keyof BusyPractice['tokens'], record: string): string =>
+    signedLink(server.ctx, kind, record).token;
+  return {
+    ...practice,
+    id,
+    staff: await newStaff(server, id),
+    ids: {
+      locations: locationId,
+      services: serviceId,
+      patients: patientId,
+      duplicates: patientId,
+      appointments: series.appointments[0].id,
+      series: series.id,
+      'time-off': (await made('time-off', { from: '2027-03-01', to: '2027-03-01', note: mark })).id,
+      imports: (await made('patients/import', Buffer.from(`Name,Email\n${mark},${mark}@example.com`)))
+        .importId,
+      waitlist: await first('waitlist'),
+      openings: await first('openings'),
+      alerts: await first('alerts'),
+      staff: invitation.id,
+      invitations: invitation.id,
+    },
+    tokens: {
+      manage: booked.manageToken,
+      offer: token('offer', await idIn('offers')),
+      recall: token('recall', booked.appointmentId),
+      unsubscribe: token('unsubscribe', await idIn('messages')),
+    },
+  };
+}

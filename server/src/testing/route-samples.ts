@@ -1,0 +1,116 @@
+import { toJsonSchema } from '../infra/http/openapi';
+import type { Route } from '../infra/http/route';
+import type { BusyPractice } from './busy-practice';
+
+export interface Sample {
+  params: Record<string, unknown>;
+  query: Record<string, unknown>;
+  body?: any;
+}
+
+/** A value that the server accepts for each field that a route can have, by the field's name. */
+function valuesFor({ ids, slug }: BusyPractice): Record<string, unknown> {
+  const range = { start: '09:00', end: '12:00' };
+  return {
+    ...{
+      slug,
+      patientId: ids.patients,
+      otherId: ids.patients,
+      serviceId: ids.services,
+      locationId: ids.locations,
+    },
+    ...{
+      appointmentId: ids.appointments,
+      seriesId: ids.series,
+      locationIds: [ids.locations],
+      ids: [ids.alerts],
+    },
+    ...{ appointmentIds: [ids.appointments], lastVisitIds: [ids.appointments] },
+    ...{
+      from: '2027-02-08',
+      to: '2027-02-09',
+      date: '2027-02-08',
+      startAt: '2027-02-10T11:00:00-06:00',
+      everyWeeks: 1,
+      count: 2,
+    },
+    ...{
+      name: 'Sample',
+      email: 'sample@example.com',
+      password: 'a long password',
+      newPassword: 'a long password',
+      code: '123456',
+    },
+    ...{
+      durationMin: 30,
+      priceMinor: 100,
+      currency: 'MXN',
+      ranges: [range],
+      offer: true,
+      attendance: 'coming',
+      platform: 'ios',
+    },
+    ...{ ticket: 'x', state: 'x', verifier: 'x', pushToken: 'x', wanted: true, answer: 'leave', rules: [] },
+    patient: { name: 'Sample', email: 'sample@example.com' },
+  };
+}
+
+const alwaysGiven = /Ids?$|^(ids|from|to|name|email|count)$/;
+
+/** A request for a route from its own shapes: every required field, and every field that names a record. */
+export function sampleFor(route: Route, practice: BusyPractice): Sample {
+  const values = valuesFor(practice);
+  const [, top = '', resource = ''] = route.path.split('/');
+  const tokens: Record<string, string> = practice.tokens;
+  const inPath = {
+    ...values,
+    id: practice.ids[resource] ?? practice.ids[top] ?? practice.id,
+    token: tokens[top] ?? tokens.manage,
+  };
+  function fill(shape: Route['body'], from: Record<string, unknown>): Record<string, unknown> {
+    const { properties = {}, required = [] } = shape ? toJsonSchema(shape) : {};
+    return Object.fromEntries(
+      Object.keys(properties).flatMap((name) =>
+        required.includes(name) || (alwaysGiven.test(name) && name in from)
+          ? [[name, from[name] ?? 'x']]
+          : [],
+      ),
+    );
+  }
+  return {
+    params: fill(route.params, inPath),
+    query: fill(route.query, values),
+    body: route.body && fill(route.body, values),
+  };
+}
+
+/** Sends it as it is. A stream is cut off once it has answered. */
+export async function sendSample(
+  url: string,
+  route: Route,
+  { params, query, body }: Sample,
+  headers: Record<string, string>,
+): Promise<{ status: number; text: string }> {
+  const wellFormed = (value: unknown): string => encodeURIComponent(String(value).toWellFormed());
+  const encoded = (fields: object): string =>
+    Object.entries(fields)
+      .map(([name, value]) => `${name}=${wellFormed(value)}`)
+      .join('&');
+  const path = route.path.replace(/:(\w+)|\*/g, (_, name = '*') => wellFormed(params[name] ?? ''));
+  const isForm = route.accepts === 'form';
+  const content = isForm ? encoded(body ?? {}) : JSON.stringify(body);
+  const response = await fetch(`${url}${path}?${encoded(query)}`, {
+    method: route.method,
+    redirect: 'manual',
+    headers: {
+      ...headers,
+      'content-type': isForm ? 'application/x-www-form-urlencoded' : 'application/json',
+    },
+    body: route.method === 'GET' ? undefined : content,
+  });
+  const isStream = response.ok && route.produces === 'text/event-stream';
+  return {
+    status: response.status,
+    text: isStream ? String(await response.body?.cancel()) : await response.text(),
+  };
+}
