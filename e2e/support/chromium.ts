@@ -20,6 +20,6 @@ export const launchChromium = (): Promise<Browser> =>
 export async function signInWith(context: BrowserContext, token: string): Promise<void> {
   const session = JSON.stringify(JSON.stringify({ token, remember: false }));
   await context.addInitScript(
-    `if (top === self && !localStorage.seeded) { localStorage.seeded = 1; sessionStorage['careslot.session'] = ${session}; }`,
+    `if (top === self && origin !== "null" && !localStorage.seeded) { localStorage.seeded = 1; sessionStorage['careslot.session'] = ${session}; }`,
   );
 }

@@ -14,6 +14,7 @@ export function defer(load: () => Promise<ComponentType>): ComponentType {
     return loading;
   }
   loaders.push(preload);
+  // biome-ignore lint/correctness/noComponentHookFactories: called once for each screen, as its module loads
   return function Deferred(): JSX.Element {
     const Screen = Loaded ?? use(preload());
     return <Screen />;

@@ -13,6 +13,8 @@ const toDataUrl = (content: Blob): Promise<string> =>
     reader.readAsDataURL(content);
   });
 
+const htmlType = { type: 'text/html', lastModified: 0 };
+
 export const files: Files = {
   async pickPhoto() {
     // Resizing also turns HEIC, which the server can't read, into JPEG.
@@ -48,6 +50,5 @@ export const files: Files = {
     });
   },
   // The system's share sheet offers printing.
-  print: (name, html) =>
-    files.save(`${name}.html`, new Blob([html], { type: 'text/html', lastModified: Date.now() })),
+  print: (name, html) => files.save(`${name}.html`, new Blob([html], htmlType)),
 };

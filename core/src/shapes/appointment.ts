@@ -51,7 +51,7 @@ export const manualBookingFields = {
 export const manualBooking = object(manualBookingFields);
 export type ManualBooking = Infer<typeof manualBooking>;
 
-export const appointmentEditFields = {
+const appointmentEditFields = {
   serviceId: id,
   locationId: id,
   durationMin,
@@ -67,7 +67,6 @@ export const appointmentEdit = partial(appointmentEditFields);
 export type AppointmentEdit = Infer<typeof appointmentEdit>;
 
 export const move = object({ startAt: instantOrWallClock, locationId: optional(id), notify });
-export type Move = Infer<typeof move>;
 
 export const cancellation = object({ reason, notify });
 

@@ -39,8 +39,8 @@ export const slug = refine(
   slugProblems.reserved,
 );
 
-export const MAX_HORIZON_DAYS = 730;
-export const MAX_TRAVEL_MIN = 480;
+const MAX_HORIZON_DAYS = 730;
+const MAX_TRAVEL_MIN = 480;
 const NINETY_DAYS_MIN = 129_600;
 
 export const profileFields = {

@@ -3,8 +3,8 @@ import { currencies } from '../money';
 import { boolean, count, id, integer, line, string } from './fields';
 import { array, type Infer, nullable, object, partial, refine, withDefault } from './shape';
 
-export const MAX_DURATION_MIN = 480;
-export const MAX_BUFFER_MIN = 240;
+const MAX_DURATION_MIN = 480;
+const MAX_BUFFER_MIN = 240;
 
 export const durationMin = integer(5, MAX_DURATION_MIN);
 export const bufferMin = integer(0, MAX_BUFFER_MIN);

@@ -53,7 +53,6 @@ export const staffSlotQuery = namesVisit(
     }),
   ),
 );
-export type StaffSlotQuery = Infer<typeof staffSlotQuery>;
 
 export const timeCheckQuery = namesVisit(object({ ...visitFields, startAt: instantOrWallClock }));
 export type TimeCheckQuery = Infer<typeof timeCheckQuery>;

@@ -28,13 +28,6 @@ function VisitBlock({ visit, style }: { visit: Appointment; style: ViewStyle }):
   const state = visit.status === 'confirmed' ? visit.attendance !== 'unknown' && attendance : status;
   return (
     <Touch
-      aria-label={dotted(
-        timeOf(visit.startAt),
-        visit.patient.name,
-        visit.serviceName,
-        status,
-        visit.status === 'confirmed' && attendance,
-      )}
       onPress={() => go.navigate('Appointment', { id: visit.id })}
       style={[
         style,

@@ -6,13 +6,13 @@ import { routes } from './routes';
 
 export { contactFor, followWish } from './consent';
 export { settle } from './deliver';
-export { type Letter, toLetters } from './letters';
+export { toLetters } from './letters';
 export { queueInvitations } from './plan';
 export { quietHoursAround } from './quiet-hours';
 export { loadReachability } from './reachability';
 export { findMessage, skipOverdue } from './store';
 export { allTemplates } from './templates';
-export { openSubscription, type Subscription, setSubscription } from './unsubscribe';
+export { openSubscription, setSubscription } from './unsubscribe';
 
 export const messages: Feature = {
   routes,

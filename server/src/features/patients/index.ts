@@ -4,8 +4,8 @@ import { routes } from './routes';
 export { deleteImported, type ImportedPatient, insertImported } from './bulk';
 export { setConsentAt } from './consents';
 export { createLikenessIndex, indexLookalikes, isSamePerson, mayBeSamePerson } from './likeness';
-export { admitPatient, type Recognition, recognisePatient } from './recognise';
-export { erasePatient, updatePatient } from './save';
+export { admitPatient, recognisePatient } from './recognise';
+export { updatePatient } from './save';
 export { deletePatient, getPatient, patchPatient } from './store';
 export { viewPatient } from './view';
 

@@ -5,6 +5,5 @@ import { routes } from './routes';
 export { changePractice, lockPractice, withPractice } from './lock';
 export { currentSlugFor } from './slugs';
 export { createPractice, hasFutureAppointments, updatePractice } from './store';
-export { updateProfile } from './update-profile';
 
 export const profile: Feature = { routes: [...routes, ...photoRoutes] };

@@ -3,7 +3,7 @@ import { routes } from './routes';
 
 export { type Diary, type Hours, openTime, rangesOn } from './diary';
 export { warningsFor } from './explain';
-export { findSlots, type Search } from './find-slots';
+export { findSlots } from './find-slots';
 export { loadHours } from './hours';
 export { coveredBy, type Interval, mergeIntervals } from './intervals';
 export {
@@ -12,7 +12,6 @@ export {
   type ExplainedSlots,
   explainSlots,
   isOnOffer,
-  listSlots,
   loadFreshPlace,
   requireOnPage,
 } from './offer';
