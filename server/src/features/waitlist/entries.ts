@@ -1,6 +1,6 @@
 import { addDays, type LocalDate } from '@careslot/core/local-date';
 import type { NewWaitlistEntry } from '@careslot/core/shapes/waitlist';
-import type { Context } from '../../infra/context';
+import type { Context, Listener } from '../../infra/context';
 import type { Db } from '../../infra/database/database';
 import type { ExtraDetails } from '../../infra/database/tables/diary';
 import type { EntryRow } from '../../infra/database/tables/waitlist';
@@ -69,6 +69,22 @@ export async function closeEntries(
     .execute();
   return closed.length > 0;
 }
+
+/** Someone who books one of the days that they were waiting for has stopped waiting. An accepted offer closes its own. */
+export const closeFulfilledEntries: Listener<'appointments'> = async (_ctx, tx, { practice, visits }) => {
+  const visit = visits[0]?.after;
+  if (!visit || visit.origin === 'waitlist') return;
+  const date = localDateAt(visit.startAt, practice.timezone);
+  await tx
+    .updateTable('waitlistEntries')
+    .set({ open: false })
+    .where((eb) => eb.and({ professionalId: practice.id, open: true, appointmentId: null }))
+    .where('patientId', '=', visit.patientId)
+    .where('serviceId', '=', visit.serviceId)
+    .where('fromDate', '<=', date)
+    .where('toDate', '>=', date)
+    .execute();
+};
 
 export async function forgetOldEntries({ db, clock }: Context): Promise<void> {
   await db

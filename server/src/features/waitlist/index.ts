@@ -1,5 +1,5 @@
 import type { Feature } from '../../infra/context';
-import { forgetOldEntries } from './entries';
+import { closeFulfilledEntries, forgetOldEntries } from './entries';
 import { noteFreedTime } from './openings';
 import { runDueRounds } from './rounds';
 import { routes } from './routes';
@@ -9,7 +9,10 @@ export { acceptOffer, leaveWaitlist, type OpenedOffer, openOffer } from './offer
 
 export const waitlist: Feature = {
   routes,
-  listeners: { appointments: noteFreedTime },
+  listeners: {
+    appointments: (...change) =>
+      (change[2].type === 'booked' ? closeFulfilledEntries : noteFreedTime)(...change),
+  },
   start: (ctx) => ctx.jobs.sweep('offer-openings', () => runDueRounds(ctx)),
   tidy: [forgetOldEntries],
 };

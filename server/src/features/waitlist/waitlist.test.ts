@@ -64,6 +64,15 @@ test('a freed time goes to the five who have waited longest, and to the next aft
   expect(counts()).toEqual([1, 1, 1, 1, 1, 1, 1]);
 });
 
+test('booking one of the awaited days ends the wait, and booking another day does not', async () => {
+  const { join, book, waiting } = await openInDaytime();
+  const patient = await join();
+  await ok(book(at('10:00', '2027-02-02'), { patient }));
+  expect(await waiting()).toEqual([patient.name]);
+  await ok(book(at('10:00'), { patient }));
+  expect(await waiting()).toEqual([]);
+});
+
 test('of two who accept together one is booked, and the other keeps their place', async () => {
   const { api, join, free, waiting, confirmed } = await openInDaytime();
   const people = [await join(), await join()];
