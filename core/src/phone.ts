@@ -24,7 +24,7 @@ export function parsePhone(text: string, country: string): string | null {
     (number, [old, now]) => number.replace(old, now),
     read.number,
   );
-  const phone = parsePhoneNumberFromString(current);
+  const phone = current === read.number ? read : parsePhoneNumberFromString(current);
   // A number with its country code is taken on its length alone, since numbering plans outrun their metadata.
   const usable = visible.startsWith('+') ? phone?.isPossible() : phone?.isValid();
   return phone && usable ? phone.number : null;

@@ -150,3 +150,13 @@ describe('a failure', () => {
       await expect(mailer.send(mail)).rejects.toMatchObject({ code: 'provider_set_up' });
   });
 });
+
+test('a practice that has no name yet can still tell a patient', async () => {
+  const { bookManually, addPatient } = await openPractice(server, {
+    profile: { name: undefined, published: false },
+  });
+  const patient = await addPatient({ consentEmail: true });
+  await bookManually('2027-02-01T09:00', { patientId: patient.id, notify: true });
+  await server.ctx.jobs.runNow('send-email');
+  expect(await fakes.smtp.mailTo(patient.email)).toHaveLength(1);
+});

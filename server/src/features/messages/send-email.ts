@@ -55,7 +55,8 @@ function invitationOf(ctx: Context, letter: Letter, to: string): Mail['invitatio
     url: linkOf(ctx, letter).url,
     cancelled,
   };
-  const people = { organizer: practice, attendee: { name: nameOf(letter), email: to } };
+  const organizer = { name: practice.name || practice.email, email: practice.email };
+  const people = { organizer, attendee: { name: nameOf(letter), email: to } };
   return { method: cancelled ? 'CANCEL' : 'REQUEST', content: calendarFile(event, ctx.clock.now(), people) };
 }
 
