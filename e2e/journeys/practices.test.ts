@@ -118,7 +118,7 @@ test('a two-office dental practice imports its patients and is run by its front 
   await see(desk, /desk@clinic.example · /);
 
   await press(owner, 'Appointments');
-  await button(owner, /09:45 · Inés Peña/).waitFor();
+  await button(owner, /Inés Peña.*09:45/).waitFor();
   await press(owner, 'Print this day');
   await expect.poll(() => owner.frameLocator('#printed').locator('tr').count()).toBe(2);
 });

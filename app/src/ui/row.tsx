@@ -75,7 +75,7 @@ interface SwitchProps extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
 }
 
 export function SwitchRow({ value, disabled, onChange, ...row }: SwitchProps): JSX.Element {
-  const { accent, fieldLine, surface } = useColours();
+  const { accent, fieldLine } = useColours();
   const [hoped, setHoped] = useState<boolean | null>(null);
   if (hoped === value) setHoped(null);
   const [change] = useAction(async (next: boolean) => {
@@ -87,8 +87,8 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchProps): J
   });
   const colours = {
     trackColor: { true: accent, false: fieldLine },
-    thumbColor: surface,
-    activeThumbColor: surface,
+    thumbColor: 'white',
+    activeThumbColor: 'white',
   };
   return (
     <Row

@@ -54,7 +54,7 @@ async function refreshIfStale(ctx: Context, professionalId: string): Promise<voi
 const underWay = new Map<string, Promise<void>>();
 
 /** Everyone on this node who asks meanwhile shares one refresh. */
-export function refresh(ctx: Context, professionalId: string): Promise<void> {
+function refresh(ctx: Context, professionalId: string): Promise<void> {
   const running =
     underWay.get(professionalId) ??
     refreshIfStale(ctx, professionalId)

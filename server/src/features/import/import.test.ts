@@ -236,3 +236,8 @@ test.each([
     expect((await ok(from.api.get('/api/export'))).appointments).toHaveLength(1);
   },
 );
+
+test('the NUL padding of a fixed-width export is dropped', async () => {
+  const { patients } = await ok(send(await openPractice(server), 'Name,Email\nInés Peña\0,ines@example.com'));
+  expect(patients).toMatchObject([{ name: 'Inés Peña' }]);
+});

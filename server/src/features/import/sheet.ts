@@ -19,7 +19,7 @@ export interface Sheet {
 export const tooManyRows = (): Refusal => new Refusal('too_large', text.tooManyRows);
 
 export function addRow(rows: Row[], number: number, values: string[]): void {
-  const cells = values.slice(0, MAX_COLUMNS).map((value) => value.trim());
+  const cells = values.slice(0, MAX_COLUMNS).map((value) => value.replaceAll('\0', '').trim());
   if (cells.some(Boolean)) rows.push({ number, cells });
   // One more for the header.
   if (rows.length > MAX_ROWS + 1) throw tooManyRows();
