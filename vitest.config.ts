@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
 const project = (
@@ -17,6 +18,8 @@ const project = (
 
 export default defineConfig({
   test: {
+    // Tests often wait for a browser or a database, so even two cores keep three busy.
+    maxWorkers: Math.max(3, availableParallelism() - 1),
     projects: [
       project('server', {
         include: ['{core,server}/src/**/*.test.ts'],
