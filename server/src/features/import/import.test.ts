@@ -238,6 +238,7 @@ test.each([
 );
 
 test('the NUL padding of a fixed-width export is dropped', async () => {
-  const { patients } = await ok(send(await openPractice(server), 'Name,Email\nInés Peña\0,ines@example.com'));
-  expect(patients).toMatchObject([{ name: 'Inés Peña' }]);
+  const lines = family.map(({ name, phone }) => `${name.padEnd(15, '\0')},${phone}`);
+  const { patients } = await ok(send(await openPractice(server), ['Name,Phone', ...lines].join('\n')));
+  expect(patients.map(({ name }) => name)).toEqual(family.map(({ name }) => name));
 });
