@@ -1,5 +1,11 @@
-import { capitalise, type DateStyle, formatDate, formatDateTime } from '@careslot/core/date-wording';
-import type { LocalDate } from '@careslot/core/local-date';
+import {
+  capitalise,
+  type DateStyle,
+  formatDate,
+  formatDateTime,
+  formatDuration,
+} from '@careslot/core/date-wording';
+import { DAY_MIN, type LocalDate } from '@careslot/core/local-date';
 import { formatMoney } from '@careslot/core/money';
 import { useProfile } from './practice';
 import { useLanguage } from './preferences';
@@ -24,3 +30,7 @@ export function useFormat(): Format {
 /** Joins the parts that there are. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** Whole days from two up are worded as days, and anything else in hours and minutes. */
+export const wordSpan = (minutes: number, days: (count: number) => string): string =>
+  minutes > DAY_MIN && minutes % DAY_MIN === 0 ? days(minutes / DAY_MIN) : formatDuration(minutes);

@@ -1,4 +1,4 @@
-import { type LocalDate, MINUTE_MS } from '@careslot/core/local-date';
+import { dateOf, type LocalDate, MINUTE_MS, timeOf } from '@careslot/core/local-date';
 import type { Location } from '@careslot/core/shapes/location';
 import type { Profile, ProfileChanges } from '@careslot/core/shapes/profile';
 import type { Service } from '@careslot/core/shapes/service';
@@ -43,7 +43,7 @@ export function useNow(): Now {
   }, []);
   const elapsedMs = Math.max(0, Date.now() - fetchedAt);
   const wall = new Date(Date.parse(`${profile.now.slice(0, 19)}Z`) + elapsedMs).toISOString();
-  return { nowMs: Date.parse(profile.now) + elapsedMs, today: wall.slice(0, 10), time: wall.slice(11, 16) };
+  return { nowMs: Date.parse(profile.now) + elapsedMs, today: dateOf(wall), time: timeOf(wall) };
 }
 
 export const useRegions = (): Loaded<Reply<'/api/regions'>> =>
@@ -53,3 +53,5 @@ export const useRegions = (): Loaded<Reply<'/api/regions'>> =>
 export async function saveProfile(body: ProfileChanges): Promise<void> {
   queryClient.setQueryData(['/api/profile', undefined], await save(api().PATCH('/api/profile', { body })));
 }
+
+export const isOnPage = ({ active, staffOnly }: Service): boolean => active && !staffOnly;

@@ -12,13 +12,11 @@ interface ListProps<Item> {
   query: Paged<Item>;
   keyOf(item: Item): string;
   empty: EmptyProps;
-  /** Anything else that the rows are drawn from. */
-  dependsOn?: unknown;
-  children(item: Item, previous: Item | undefined): ReactElement;
+  children(item: Item): ReactElement;
 }
 
 /** A card of rows of any length. Only those in view are mounted, and more are fetched near the end. */
-export function List<Item>({ query, keyOf, empty, dependsOn, children }: ListProps<Item>): JSX.Element {
+export function List<Item>({ query, keyOf, empty, children }: ListProps<Item>): JSX.Element {
   const { surface, line } = useColours();
   const top = { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg, borderTopWidth: 1 };
   const bottom = {
@@ -36,7 +34,7 @@ export function List<Item>({ query, keyOf, empty, dependsOn, children }: ListPro
         ) : (
           <LegendList
             data={items}
-            extraData={dependsOn ?? items}
+            extraData={items}
             keyExtractor={keyOf}
             estimatedItemSize={62}
             recycleItems={false}
@@ -59,7 +57,7 @@ export function List<Item>({ query, keyOf, empty, dependsOn, children }: ListPro
                   index === items.length - 1 && bottom,
                 ]}
               >
-                <View style={index === 0 && { marginTop: -1 }}>{children(item, items[index - 1])}</View>
+                <View style={index === 0 && { marginTop: -1 }}>{children(item)}</View>
               </View>
             )}
           />

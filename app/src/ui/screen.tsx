@@ -62,7 +62,7 @@ export function Screen({
   const leave = useLeave();
   const { name } = useRoute();
   const { bell, sectionOf } = useContext(Chrome);
-  const isSection = sectionOf(name) === name && name !== 'Alerts';
+  const isSection = sectionOf(name) === name;
   const column = {
     width: '100%',
     maxWidth: (wide ? 1200 : 720) + 2 * space.xxl,

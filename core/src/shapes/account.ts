@@ -1,6 +1,6 @@
 import Joi from 'joi';
-import { boolean, email, id, line, string, token } from './fields';
-import { array, type Infer, nullable, object, oneOf, optional, refine, withDefault } from './shape';
+import { boolean, email, id, line, pageOf, string, token } from './fields';
+import { array, type Infer, object, oneOf, optional, refine, withDefault } from './shape';
 
 const typedPassword = Joi.string().max(256);
 const newPassword = typedPassword.min(8);
@@ -66,4 +66,4 @@ export const staffInvitation = object({ email });
 export const staffMember = object({ id, email: string, state: oneOf(['invited', 'active']) });
 export type StaffMember = Infer<typeof staffMember>;
 
-export const staffList = object({ items: array(staffMember), nextCursor: nullable(string) });
+export const staffList = pageOf(staffMember);

@@ -21,8 +21,11 @@ interface Person {
   email: string;
 }
 
-/** A name is written inside quotes, where a quote or a backslash of its own has no escape. */
-const quotable = ({ name, email }: Person): Person => ({ name: name.replace(/["\\]/g, "'"), email });
+/** Everyone needs a name, and it is written inside quotes, where a quote or a backslash of its own has no escape. */
+const quotable = ({ name, email }: Person): Person => ({
+  name: (name || email).replace(/["\\]/g, "'"),
+  email,
+});
 
 /**
  * One visit as iCalendar. With its people it is an invitation, and a later revision of it replaces an earlier one

@@ -1,7 +1,7 @@
 import { count, id, instant, type Page } from '@careslot/core/shapes/fields';
 import { object, type Shape } from '@careslot/core/shapes/shape';
 import { check, problems } from '@careslot/core/shapes/validate';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { invalid } from './errors';
 
 /** Where the previous page ended. */
@@ -39,4 +39,22 @@ const timePosition = object({ startAt: instant, id });
 export function readTimePosition(cursor: string | undefined): RawBuilder<unknown> | undefined {
   const after = readCursor(cursor, timePosition);
   return after && sql`(${new Date(after.startAt)}::timestamptz, ${after.id}::uuid)`;
+}
+
+/** A page of rows in the order of their `position`, which the items leave out. */
+export async function pageByPosition<DB, Table extends keyof DB, Row extends { position: number }>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Omit<Row, 'position'>>> {
+  const rows: Row[] = await query
+    .where(sql<boolean>`position > ${readPosition(cursor) ?? 0}`)
+    .orderBy(sql`position`)
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    limit,
+    ({ position: _, ...item }) => item,
+    (row) => row.position,
+  );
 }

@@ -1,8 +1,10 @@
+import type { Phrase } from '@careslot/core/language';
 import { MINUTE_MS } from '@careslot/core/local-date';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Context } from './context';
 import type { Db } from './database/database';
+import { Refusal } from './errors';
 
 export interface Allowance {
   /** What is counted and for whom. Only its keyed hash is stored. */
@@ -55,4 +57,14 @@ export async function refund({ db, keys }: Context, allowances: Allowance[]): Pr
 
 export async function forgetExpiredAllowances({ db, clock }: Context): Promise<void> {
   await db.deleteFrom('throttles').where('expiresAt', '<=', clock.now()).execute();
+}
+
+/** Like `spend`, but refuses the request when an allowance is used up. */
+export async function spendOrRefuse(
+  ctx: Context,
+  db: Db,
+  allowances: Allowance[],
+  why?: Phrase,
+): Promise<void> {
+  if (!(await spend(ctx, db, allowances))) throw new Refusal('rate_limited', why);
 }

@@ -1,6 +1,6 @@
 import { type LocalDate, timeOf } from '@careslot/core/local-date';
 import { type JSX, useState } from 'react';
-import { useNow, useServices } from '../../lib/practice';
+import { isOnPage, useNow, useServices } from '../../lib/practice';
 import { useText } from '../../lib/preferences';
 import { Banner } from '../../ui/badges';
 import { DateInput } from '../../ui/date-input';
@@ -46,7 +46,7 @@ export function DayCheck({ locationId }: { locationId: string }): JSX.Element {
   const [date, setDate] = useState(useNow().today);
   const [chosenId, setChosenId] = useState<string>();
   const services = useServices().data?.items.filter(
-    ({ active, staffOnly, locationIds }) => active && !staffOnly && locationIds.includes(locationId),
+    (offered) => isOnPage(offered) && offered.locationIds.includes(locationId),
   );
   const service = services?.find(({ id }) => id === chosenId) ?? services?.[0];
   return (

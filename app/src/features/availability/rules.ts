@@ -1,6 +1,5 @@
-import { formatDuration } from '@careslot/core/date-wording';
 import type { Translated } from '@careslot/core/language';
-import { DAY_MIN } from '@careslot/core/local-date';
+import { wordSpan } from '../../lib/format';
 import type { text } from './text';
 
 /** The usual values of each booking rule. */
@@ -17,5 +16,5 @@ export const ruleNames = Object.keys(ruleChoices) as Rule[];
 
 export function wordRule(rule: Rule, value: number, t: Translated<typeof text>): string {
   if (rule === 'horizonDays') return t.days(value);
-  return value > DAY_MIN && value % DAY_MIN === 0 ? t.days(value / DAY_MIN) : formatDuration(value);
+  return wordSpan(value, t.days);
 }

@@ -2,7 +2,7 @@ import { space } from '@careslot/core/tokens';
 import type { JSX } from 'react';
 import { Linking, View } from 'react-native';
 import { dotted } from '../../lib/format';
-import { saveProfile, useProfile, useServices } from '../../lib/practice';
+import { isOnPage, saveProfile, useProfile, useServices } from '../../lib/practice';
 import { useLanguage, useText } from '../../lib/preferences';
 import { useGo } from '../../lib/routes';
 import { files } from '../../platform/files';
@@ -21,7 +21,7 @@ import { text } from './text';
 
 function BringIn({ pageUrl }: { pageUrl: string }): JSX.Element {
   const t = useText(text);
-  const services = useServices().data?.items.filter(({ active, staffOnly }) => active && !staffOnly) ?? [];
+  const services = useServices().data?.items.filter(isOnPage) ?? [];
   const snippet = `<iframe src="${pageUrl}" title="${t.title}" style="width:100%;height:860px;border:0"></iframe>`;
   const copyIcon = <Icon name="Copy" size={18} />;
   return (

@@ -11,10 +11,10 @@ import { DeleteOrDeactivate } from '../../ui/delete-or-deactivate';
 import { CheckField, PillsField, TextField } from '../../ui/fields';
 import { FormScreen } from '../../ui/form-screen';
 import { Card } from '../../ui/layout';
+import { both, LoadedScreen } from '../../ui/loaded-screen';
 import { retireText } from '../../ui/retire-text';
-import { Screen, useLeave } from '../../ui/screen';
+import { useLeave } from '../../ui/screen';
 import { byName } from '../../ui/select';
-import { Waiting } from '../../ui/states';
 import { useForm } from '../../ui/use-form';
 import { words } from '../../ui/words';
 import { deactivateLocation, deleteLocation, offerAt, saveLocation } from './queries';
@@ -91,18 +91,15 @@ export function EditLocationScreen(): JSX.Element {
   const t = useText(text);
   const { id } = useParams<'EditLocation'>();
   const [services, locations] = [useServices(), useLocations()];
-  if (!services.data || !locations.data)
-    return (
-      <Screen title={t.title}>
-        <Waiting query={services.data ? locations : services} />
-      </Screen>
-    );
-  const { items } = locations.data;
   return (
-    <Editor
-      location={items.find((location) => location.id === id)}
-      hasOtherOffice={items.some((other) => other.id !== id && !other.isOnline)}
-      services={services.data.items}
-    />
+    <LoadedScreen title={t.title} query={both(services, locations)}>
+      {([offered, { items }]) => (
+        <Editor
+          location={items.find((location) => location.id === id)}
+          hasOtherOffice={items.some((other) => other.id !== id && !other.isOnline)}
+          services={offered.items}
+        />
+      )}
+    </LoadedScreen>
   );
 }

@@ -1,8 +1,8 @@
-import { formatDuration } from '@careslot/core/date-wording';
 import { channels, channelText } from '@careslot/core/delivery';
 import { DAY_MIN } from '@careslot/core/local-date';
 import { type MessageSettings, type ReminderRule, reminderRules } from '@careslot/core/shapes/messages';
 import type { JSX } from 'react';
+import { wordSpan } from '../../lib/format';
 import { useText } from '../../lib/preferences';
 import { Banner } from '../../ui/badges';
 import { Button, IconButton } from '../../ui/button';
@@ -71,9 +71,7 @@ function Editor({ stored }: { stored: { rules: ReminderRule[] } }): JSX.Element 
     );
   const optionFor = (value: number): Option<number> => ({
     value,
-    label: t.before(
-      value > DAY_MIN && value % DAY_MIN === 0 ? t.days(value / DAY_MIN) : formatDuration(value),
-    ),
+    label: t.before(wordSpan(value, t.days)),
   });
   const hasRoom = rules.length < MAX_RULES;
   return (

@@ -9,10 +9,10 @@ import { DeleteOrDeactivate } from '../../ui/delete-or-deactivate';
 import { CheckField, MoneyField, PillsField, SelectField, TextField } from '../../ui/fields';
 import { FormScreen } from '../../ui/form-screen';
 import { Card, Columns, Section } from '../../ui/layout';
+import { both, LoadedScreen } from '../../ui/loaded-screen';
 import { retireText } from '../../ui/retire-text';
-import { Screen, useLeave } from '../../ui/screen';
+import { useLeave } from '../../ui/screen';
 import { byName } from '../../ui/select';
-import { Waiting } from '../../ui/states';
 import { useForm } from '../../ui/use-form';
 import { words } from '../../ui/words';
 import { deactivateService, deleteService, saveService } from './queries';
@@ -116,23 +116,19 @@ export function EditServiceScreen(): JSX.Element {
   const { id } = useParams<'EditService'>();
   const { currency } = useProfile();
   const [services, locations] = [useServices(), useLocations()];
-  if (!services.data || !locations.data)
-    return (
-      <Screen title={t.title}>
-        <Waiting query={services.data ? locations : services} />
-      </Screen>
-    );
-  const service = services.data.items.find((candidate) => candidate.id === id);
-  const fresh = {
-    ...defaults,
-    currency: services.data.items[0]?.currency ?? currency,
-    locationIds: locations.data.items.map((location) => location.id),
-  };
   return (
-    <Editor
-      service={service}
-      initial={service ? editable(service) : fresh}
-      locations={locations.data.items}
-    />
+    <LoadedScreen title={t.title} query={both(services, locations)}>
+      {([{ items }, places]) => {
+        const service = items.find((candidate) => candidate.id === id);
+        const fresh = {
+          ...defaults,
+          currency: items[0]?.currency ?? currency,
+          locationIds: places.items.map((location) => location.id),
+        };
+        return (
+          <Editor service={service} initial={service ? editable(service) : fresh} locations={places.items} />
+        );
+      }}
+    </LoadedScreen>
   );
 }

@@ -3,7 +3,7 @@ import { addDays } from '@careslot/core/local-date';
 import type { Service } from '@careslot/core/shapes/service';
 import { newWaitlistEntry } from '@careslot/core/shapes/waitlist';
 import type { JSX } from 'react';
-import { useLocations, useNow, useServices } from '../../lib/practice';
+import { isOnPage, useLocations, useNow, useServices } from '../../lib/practice';
 import { useText } from '../../lib/preferences';
 import { DateField, PillsField, SelectField } from '../../ui/fields';
 import { FormScreen } from '../../ui/form-screen';
@@ -72,6 +72,6 @@ function Editor({ services }: { services: Service[] }): JSX.Element {
 /** An offer is accepted on the public page, so only the services that it lists can be waited for. */
 export const AddToWaitlistScreen = (): JSX.Element => (
   <LoadedScreen title={useText(text).addTitle} query={useServices()}>
-    {({ items }) => <Editor services={items.filter(({ active, staffOnly }) => active && !staffOnly)} />}
+    {({ items }) => <Editor services={items.filter(isOnPage)} />}
   </LoadedScreen>
 );

@@ -1,16 +1,14 @@
 import type { Context } from '../../infra/context';
-import { Refusal } from '../../infra/errors';
-import { type Allowance, isLoopback, networkOf, refund, spend } from '../../infra/throttle';
+import { type Allowance, isLoopback, networkOf, refund, spendOrRefuse } from '../../infra/throttle';
 
 const fromNetwork = (what: string, ip: string): Allowance[] =>
   isLoopback(ip) ? [] : [{ key: `${what} from ${networkOf(ip)}`, limit: 100, windowMin: 60 }];
 
-async function take(ctx: Context, allowances: Allowance[]): Promise<void> {
-  if (!(await spend(ctx, ctx.db, allowances))) throw new Refusal('rate_limited');
-}
-
 export const limitEmails = (ctx: Context, email: string, ip: string): Promise<void> =>
-  take(ctx, [{ key: `email to ${email}`, limit: 6, windowMin: 60 }, ...fromNetwork('email', ip)]);
+  spendOrRefuse(ctx, ctx.db, [
+    { key: `email to ${email}`, limit: 6, windowMin: 60 },
+    ...fromNetwork('email', ip),
+  ]);
 
 /**
  * Runs a check of a secret, counting it only if it fails. A stranger's failures soon stop that stranger, and only
@@ -27,8 +25,8 @@ export async function limitGuesses<T>(
     ...fromNetwork('guess', ip),
   ];
   const overall = [{ key: `guess ${subject}`, limit: 60, windowMin: 60 }];
-  await take(ctx, allowances);
-  await take(ctx, overall);
+  await spendOrRefuse(ctx, ctx.db, allowances);
+  await spendOrRefuse(ctx, ctx.db, overall);
   const result = await check();
   await refund(ctx, [...allowances, ...overall]);
   return result;

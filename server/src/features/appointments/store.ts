@@ -1,4 +1,5 @@
-import { type Insertable, sql, type UpdateObject } from 'kysely';
+import type { Insertable, UpdateObject } from 'kysely';
+import { among } from '../../infra/database/among';
 import type { Db } from '../../infra/database/database';
 import type { Tables } from '../../infra/database/tables';
 import type { AppointmentRow } from '../../infra/database/tables/diary';
@@ -21,7 +22,7 @@ export const findAppointments = (db: Db, professionalId: string, ids: string[]):
     .selectFrom('appointments')
     .selectAll()
     .where('professionalId', '=', professionalId)
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .where(among('id', ids))
     .where('status', '<>', 'pending')
     .execute();
 
@@ -41,7 +42,7 @@ export const patchAppointments = (
     .updateTable('appointments')
     .set(patch)
     .where('professionalId', '=', professionalId)
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .where(among('id', ids))
     .returningAll()
     .execute()
     .catch(refuseOverlap);

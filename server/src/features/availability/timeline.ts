@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type LocalDate, toEpochDay } from '@careslot/core/local-date';
+import { daysBetween, daysFrom, type LocalDate, toEpochDay } from '@careslot/core/local-date';
 import type { Timeline } from '@careslot/core/shapes/availability';
 import type { Db } from '../../infra/database/database';
 import type { Caller } from '../../infra/http/caller';
@@ -28,14 +28,12 @@ export async function readTimeline(
       .execute(),
   ]);
   return {
-    days: Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index)).map(
-      (date) => ({
-        date,
-        hours: locations.flatMap(({ locationId, hours }) =>
-          rangesOn(hours, toEpochDay(date)).map((range) => ({ locationId, ...toTimeRange(range) })),
-        ),
-      }),
-    ),
+    days: daysFrom(from, daysBetween(from, to) + 1).map((date) => ({
+      date,
+      hours: locations.flatMap(({ locationId, hours }) =>
+        rangesOn(hours, toEpochDay(date)).map((range) => ({ locationId, ...toTimeRange(range) })),
+      ),
+    })),
     timeOff: timeOff.map((row) => viewTimeOff(caller, row)),
     busy: busy.map(({ startAt, endAt }) => ({
       startAt: formatInstant(startAt, timezone),

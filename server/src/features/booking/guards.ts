@@ -1,7 +1,7 @@
 import { DAY_MIN } from '@careslot/core/local-date';
 import type { Professional } from '../../infra/database/tables/practice';
 import { invalid, Refusal } from '../../infra/errors';
-import { networkOf, spend } from '../../infra/throttle';
+import { networkOf, spendOrRefuse } from '../../infra/throttle';
 import type { Desk } from '../appointments';
 import { notAvailable, text } from './text';
 
@@ -24,17 +24,21 @@ export async function limitRequests(
   { phone, email }: { phone: string | null; email: string | null },
 ): Promise<void> {
   const key = (who: string): string => `${kind} ${practice.id} ${who}`;
-  const allowed = await spend(ctx, tx, [
-    { key: key(networkOf(ip)), limit: ctx.settings.bookingsPerHour, windowMin: 60 },
-    ...[phone, email]
-      .filter((contact) => contact !== null)
-      .map((contact) => ({ key: key(contact), limit: BOOKINGS_PER_CONTACT_A_DAY, windowMin: DAY_MIN })),
-  ]);
-  if (!allowed) throw new Refusal('rate_limited', text.tooManyBookings);
+  await spendOrRefuse(
+    ctx,
+    tx,
+    [
+      { key: key(networkOf(ip)), limit: ctx.settings.bookingsPerHour, windowMin: 60 },
+      ...[phone, email]
+        .filter((contact) => contact !== null)
+        .map((contact) => ({ key: key(contact), limit: BOOKINGS_PER_CONTACT_A_DAY, windowMin: DAY_MIN })),
+    ],
+    text.tooManyBookings,
+  );
 }
 
 /** Each change alerts the professional, so one link can't make them without end. */
 export async function limitChanges({ ctx, tx }: Desk, appointmentId: string): Promise<void> {
   const allowance = { key: `change ${appointmentId}`, limit: CHANGES_PER_VISIT_A_DAY, windowMin: DAY_MIN };
-  if (!(await spend(ctx, tx, [allowance]))) throw new Refusal('rate_limited', text.tooManyMoves);
+  await spendOrRefuse(ctx, tx, [allowance], text.tooManyMoves);
 }

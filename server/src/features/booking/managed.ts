@@ -7,6 +7,7 @@ import { found } from '../../infra/errors';
 import { linkedId } from '../../infra/links';
 import { formatInstant } from '../../infra/zones';
 import { meetingUrlOf } from '../appointments';
+import { getOpenPractice } from '../profile';
 import { introduce } from './public-profile';
 
 const LINK_LIFE_MS = 30 * DAY_MS;
@@ -40,14 +41,7 @@ export async function openManaged(ctx: Context, manageToken: string): Promise<Ma
       .where('a.endAt', '>', new Date(now.getTime() - LINK_LIFE_MS))
       .executeTakeFirst(),
   );
-  const practice = found(
-    await ctx.db
-      .selectFrom('professionals')
-      .selectAll()
-      .where('id', '=', appointment.professionalId)
-      .where('deletionRequestedAt', 'is', null)
-      .executeTakeFirst(),
-  );
+  const practice = await getOpenPractice(ctx.db, appointment.professionalId);
   const isConfirmed = appointment.status === 'confirmed';
   const deadline = changeDeadline(appointment, practice);
   const view: ManagedAppointment = {

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Feature } from '../../infra/context';
+import { among } from '../../infra/database/among';
 import { disconnect, forgetRemovedEvents, revokeFinished } from './disconnect';
 import { updateLink } from './links';
-import { queueAppointments, queueCatchUp, queueTracked, withIds } from './queue';
+import { queueAppointments, queueCatchUp, queueTracked } from './queue';
 import { refreshAll } from './refresh';
 import { routes } from './routes';
 import { writeDueEvents } from './write';
@@ -20,7 +21,7 @@ export const calendar: Feature = {
       await queueAppointments(
         tx,
         practice.id,
-        withIds(
+        among(
           'a.id',
           visits.map(({ after }) => after.id),
         ),

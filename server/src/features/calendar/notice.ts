@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { calendarEventId } from '../../infra/calendar-event-id';
 import type { Context } from '../../infra/context';
+import { among } from '../../infra/database/among';
 import type { Tx } from '../../infra/database/database';
 import type { EventRow, LinkRow } from '../../infra/database/tables/calendar';
 import type { ListedEvent, Span } from '../../ports/calendar';
 import { raiseAlert } from '../alerts';
-import { queueTracked, withIds } from './queue';
+import { queueTracked } from './queue';
 
 /** Alerts once about each upcoming visit that a busy block has turned out to overlap. */
 export async function noticeClashes(ctx: Context, tx: Tx, professionalId: string): Promise<void> {
@@ -66,6 +67,6 @@ export async function noticeEdits(
       .executeTakeFirst();
     if (!untouched) continue;
     await raiseAlert(ctx, tx, { professionalId, appointmentId, type: 'calendar_edit' });
-    await queueTracked(tx, professionalId, withIds('appointmentId', [appointmentId]), ctx.clock.now());
+    await queueTracked(tx, professionalId, among('appointmentId', [appointmentId]), ctx.clock.now());
   }
 }

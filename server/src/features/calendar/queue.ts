@@ -39,9 +39,6 @@ export async function queueTracked(
   );
 }
 
-export const withIds = (column: string, ids: string[]): RawBuilder<unknown> =>
-  sql`${sql.ref(column)} = any(${ids}::uuid[])`;
-
 /** Everything upcoming, and whatever an outage left undone. */
 export async function queueCatchUp(db: Db, professionalId: string, now: Date): Promise<void> {
   await queueAppointments(db, professionalId, sql`a.status = 'confirmed' and a.end_at > ${now}`, now);

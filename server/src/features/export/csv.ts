@@ -1,6 +1,6 @@
 import { setImmediate as pause } from 'node:timers/promises';
 import { translate } from '@careslot/core/language';
-import { dateOf, MINUTE_MS, timeOf } from '@careslot/core/local-date';
+import { MINUTE_MS, timeOf } from '@careslot/core/local-date';
 import { toDecimal } from '@careslot/core/money';
 import { statusText } from '@careslot/core/status';
 import { stringify } from 'csv-stringify/sync';
@@ -9,7 +9,7 @@ import type { Db } from '../../infra/database/database';
 import type { Professional } from '../../infra/database/tables/practice';
 import { countryOf } from '../../infra/regions';
 import { escapeCell } from '../../infra/spreadsheet-text';
-import { formatInstant } from '../../infra/zones';
+import { formatInstant, localDateAt } from '../../infra/zones';
 import { text } from './text';
 
 const BATCH = 2000;
@@ -97,7 +97,7 @@ export function appointmentsCsv(db: Db, practice: Professional): AsyncGenerator<
   return toCsv<Row>(
     practice,
     [
-      ['date', (row) => dateOf(formatInstant(row.startAt, practice.timezone))],
+      ['date', (row) => localDateAt(row.startAt, practice.timezone)],
       ['time', (row) => timeOf(formatInstant(row.startAt, practice.timezone))],
       ['minutes', (row) => (row.endAt.getTime() - row.startAt.getTime()) / MINUTE_MS],
       ['name', (row) => row.name],

@@ -2,7 +2,7 @@ import type { Page } from '@careslot/core/shapes/fields';
 import type { Location, LocationChanges, NewLocation } from '@careslot/core/shapes/location';
 import type { Db } from '../../infra/database/database';
 import { found } from '../../infra/errors';
-import { readPosition, toPage } from '../../infra/pagination';
+import { pageByPosition } from '../../infra/pagination';
 import { hasFutureAppointments } from '../profile';
 
 const selectLocations = (db: Db, professionalId: string, now: Date) =>
@@ -12,25 +12,13 @@ const selectLocations = (db: Db, professionalId: string, now: Date) =>
     .select(hasFutureAppointments('locations', now).as('inUse'))
     .where('professionalId', '=', professionalId);
 
-export async function listLocations(
+export const listLocations = (
   db: Db,
   professionalId: string,
   now: Date,
-  { cursor, limit }: { cursor?: string; limit: number },
-): Promise<Page<Location>> {
-  const rows = await selectLocations(db, professionalId, now)
-    .select('position')
-    .where('position', '>', readPosition(cursor) ?? 0)
-    .orderBy('position')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    ({ position: _, ...location }) => location,
-    (row) => row.position,
-  );
-}
+  page: { cursor?: string; limit: number },
+): Promise<Page<Location>> =>
+  pageByPosition(selectLocations(db, professionalId, now).select('position'), page);
 
 export const getLocation = async (db: Db, professionalId: string, now: Date, id: string): Promise<Location> =>
   found(await selectLocations(db, professionalId, now).where('id', '=', id).executeTakeFirst());

@@ -1,7 +1,7 @@
 import type { ConsentChannel } from '@careslot/core/consent';
 import type { Reason } from '@careslot/core/delivery';
-import { sql } from 'kysely';
 import type { Context } from '../../infra/context';
+import { among } from '../../infra/database/among';
 import type { Db, Tx } from '../../infra/database/database';
 import type { ExtraDetails } from '../../infra/database/tables/diary';
 import type { PatientRow } from '../../infra/database/tables/patients';
@@ -36,7 +36,7 @@ export async function loadOptOuts(ctx: Context, db: Db, professionalIds: string[
   const rows = await db
     .selectFrom('optOuts')
     .select('addressHash')
-    .where(sql<boolean>`professional_id = any(${professionalIds}::uuid[])`)
+    .where(among('professionalId', professionalIds))
     .execute();
   const stopped = new Set(rows.map(({ addressHash }) => addressHash));
   return (professionalId, address) => stopped.size > 0 && stopped.has(hashOf(ctx, professionalId, address));

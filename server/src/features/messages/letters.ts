@@ -1,5 +1,5 @@
 import type { Language } from '@careslot/core/language';
-import { sql } from 'kysely';
+import { among } from '../../infra/database/among';
 import type { Db } from '../../infra/database/database';
 import type { AppointmentRow } from '../../infra/database/tables/diary';
 import type { MessageRow } from '../../infra/database/tables/messages';
@@ -16,9 +16,6 @@ export interface Letter<Message extends Draft = Draft> extends Recipient {
   location?: { name: string; address: string | null; isOnline: boolean };
   language: Language;
 }
-
-const among = (column: string, ids: (string | null | undefined)[]) =>
-  sql<boolean>`${sql.ref(column)} = any(${[...new Set(ids.filter(Boolean))]}::uuid[])`;
 
 const byId = <Row extends { id: string }>(rows: Row[]): Map<string | null | undefined, Row> =>
   new Map(rows.map((row) => [row.id, row]));

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Context } from '../../infra/context';
+import { among } from '../../infra/database/among';
 import type { Db } from '../../infra/database/database';
 import type { ExtraDetails } from '../../infra/database/tables/diary';
 import type { Professional } from '../../infra/database/tables/practice';
@@ -15,7 +15,8 @@ export async function loadReachability(
   const rows = await db
     .selectFrom('patients')
     .selectAll()
-    .where(sql<boolean>`id = any(${patientIds}::uuid[]) and not blocked`)
+    .where(among('id', patientIds))
+    .where('blocked', '=', false)
     .execute();
   const patients = new Map(rows.map((patient) => [patient.id, patient]));
   const hasStopped = await loadOptOuts(ctx, db, [practice.id]);

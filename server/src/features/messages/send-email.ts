@@ -55,8 +55,7 @@ function invitationOf(ctx: Context, letter: Letter, to: string): Mail['invitatio
     url: linkOf(ctx, letter).url,
     cancelled,
   };
-  const organizer = { name: practice.name || practice.email, email: practice.email };
-  const people = { organizer, attendee: { name: nameOf(letter), email: to } };
+  const people = { organizer: practice, attendee: { name: nameOf(letter), email: to } };
   return { method: cancelled ? 'CANCEL' : 'REQUEST', content: calendarFile(event, ctx.clock.now(), people) };
 }
 

@@ -4,6 +4,6 @@ import { routes } from './routes';
 
 export { changePractice, lockPractice, withPractice } from './lock';
 export { currentSlugFor } from './slugs';
-export { createPractice, hasFutureAppointments, updatePractice } from './store';
+export { createPractice, getOpenPractice, hasFutureAppointments, updatePractice } from './store';
 
 export const profile: Feature = { routes: [...routes, ...photoRoutes] };

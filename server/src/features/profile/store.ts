@@ -3,27 +3,19 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infra/context';
 import type { Db, Tx } from '../../infra/database/database';
 import type { Professional } from '../../infra/database/tables/practice';
+import { found } from '../../infra/errors';
 
-declare module '../../infra/context' {
-  interface Topics {
-    practiceCreated: Professional;
-  }
-}
-
-export async function createPractice(
+export const createPractice = (
   ctx: Context,
   tx: Tx,
   accountId: string,
   language: Language,
-): Promise<Professional> {
-  const practice = await tx
+): Promise<Professional> =>
+  tx
     .insertInto('professionals')
     .values({ accountId, language, createdAt: ctx.clock.now() })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await ctx.announce(tx, 'practiceCreated', practice);
-  return practice;
-}
 
 export const updatePractice = (
   db: Db,
@@ -59,3 +51,14 @@ export const hasFutureAppointments = (table: 'services' | 'locations', now: Date
       and ${sql.ref(table === 'services' ? 'a.serviceId' : 'a.locationId')} = ${sql.table(table)}.id
       and a.status in ('pending', 'confirmed')
       and a.start_at > ${now}::timestamptz - interval '24 hours' and a.end_at > ${now})`;
+
+/** For a signed link, which stops working once its practice has asked to be deleted. */
+export const getOpenPractice = async (db: Db, id: string): Promise<Professional> =>
+  found(
+    await db
+      .selectFrom('professionals')
+      .selectAll()
+      .where('id', '=', id)
+      .where('deletionRequestedAt', 'is', null)
+      .executeTakeFirst(),
+  );

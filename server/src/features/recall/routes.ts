@@ -2,6 +2,7 @@ import { count, pageOf, pageQuery } from '@careslot/core/shapes/fields';
 import { object } from '@careslot/core/shapes/shape';
 import { dueRecall, recallInvitations } from '@careslot/core/shapes/waitlist';
 import { sql } from 'kysely';
+import { among } from '../../infra/database/among';
 import { type Route, route } from '../../infra/http/route';
 import { readTimePosition, toPage } from '../../infra/pagination';
 import { formatInstant } from '../../infra/zones';
@@ -48,7 +49,7 @@ export const routes: Route[] = [
     body: recallInvitations,
     reply: object({ invited: count }),
     handle: async ({ caller, body }, ctx) => ({
-      invited: await invite(ctx, caller.practice.id, sql`a.id = any(${body.lastVisitIds}::uuid[])`),
+      invited: await invite(ctx, caller.practice.id, among('a.id', body.lastVisitIds)),
     }),
   }),
 ];

@@ -3,7 +3,7 @@ import type { NewService, Service, ServiceChanges } from '@careslot/core/shapes/
 import { sql } from 'kysely';
 import type { Db } from '../../infra/database/database';
 import { found } from '../../infra/errors';
-import { readPosition, toPage } from '../../infra/pagination';
+import { pageByPosition } from '../../infra/pagination';
 import { hasFutureAppointments } from '../profile';
 
 const selectServices = (db: Db, professionalId: string, now: Date) =>
@@ -26,25 +26,12 @@ const selectServices = (db: Db, professionalId: string, now: Date) =>
     )
     .where('professionalId', '=', professionalId);
 
-export async function listServices(
+export const listServices = (
   db: Db,
   professionalId: string,
   now: Date,
-  { cursor, limit }: { cursor?: string; limit: number },
-): Promise<Page<Service>> {
-  const rows = await selectServices(db, professionalId, now)
-    .select('position')
-    .where('position', '>', readPosition(cursor) ?? 0)
-    .orderBy('position')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    ({ position: _, ...service }) => service,
-    (row) => row.position,
-  );
-}
+  page: { cursor?: string; limit: number },
+): Promise<Page<Service>> => pageByPosition(selectServices(db, professionalId, now).select('position'), page);
 
 export const getService = async (db: Db, professionalId: string, now: Date, id: string): Promise<Service> =>
   found(await selectServices(db, professionalId, now).where('id', '=', id).executeTakeFirst());

@@ -3,9 +3,8 @@ import { DAY_MIN } from '@careslot/core/local-date';
 import type { StaffMember } from '@careslot/core/shapes/account';
 import type { Context } from '../../infra/context';
 import type { Professional } from '../../infra/database/tables/practice';
-import { Refusal } from '../../infra/errors';
 import { sendNotice } from '../../infra/send-notice';
-import { spend } from '../../infra/throttle';
+import { spendOrRefuse } from '../../infra/throttle';
 import { changePractice } from '../profile';
 import { listStaff, saveInvitation } from './store';
 
@@ -35,8 +34,7 @@ export async function invite(
       (other) => other.email === email && other.state === 'active',
     );
     if (active) return active;
-    if (!(await spend(ctx, tx, [{ key: `invite ${id}`, limit: INVITATIONS_A_DAY, windowMin: DAY_MIN }])))
-      throw new Refusal('rate_limited');
+    await spendOrRefuse(ctx, tx, [{ key: `invite ${id}`, limit: INVITATIONS_A_DAY, windowMin: DAY_MIN }]);
     return saveInvitation(tx, id, email, ctx.clock.now());
   });
   if (member.state === 'invited') {

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, toEpochDay } from '@careslot/core/local-date';
+import { addDays, DAY_MS, daysFrom, toEpochDay } from '@careslot/core/local-date';
 import type { Stats } from '@careslot/core/shapes/stats';
 import type { Context } from '../../infra/context';
 import type { Caller } from '../../infra/http/caller';
@@ -25,7 +25,7 @@ export async function summarise({ db, clock }: Context, { practice, role }: Call
   const { id, timezone } = practice;
   const to = localDateAt(clock.now(), timezone);
   const from = addDays(to, 1 - PERIOD_DAYS);
-  const dates = Array.from({ length: PERIOD_DAYS }, (_, index) => addDays(from, index));
+  const dates = daysFrom(from, PERIOD_DAYS);
   const [{ booked, cancelled, visits, origins, timeOff }, locations] = await Promise.all([
     readActivity(db, id, startOfDay(from, timezone), endOfDay(to, timezone)),
     loadHours(db, id, from, to),

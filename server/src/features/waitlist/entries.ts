@@ -71,9 +71,13 @@ export async function closeEntries(
 }
 
 /** Someone who books one of the days that they were waiting for has stopped waiting. An accepted offer closes its own. */
-export const closeFulfilledEntries: Listener<'appointments'> = async (_ctx, tx, { practice, visits }) => {
+export const closeFulfilledEntries: Listener<'appointments'> = async (
+  _ctx,
+  tx,
+  { type, practice, visits },
+) => {
   const visit = visits[0]?.after;
-  if (!visit || visit.origin === 'waitlist') return;
+  if (type !== 'booked' || !visit || visit.origin === 'waitlist') return;
   const date = localDateAt(visit.startAt, practice.timezone);
   await tx
     .updateTable('waitlistEntries')

@@ -10,8 +10,10 @@ export { acceptOffer, leaveWaitlist, type OpenedOffer, openOffer } from './offer
 export const waitlist: Feature = {
   routes,
   listeners: {
-    appointments: (...change) =>
-      (change[2].type === 'booked' ? closeFulfilledEntries : noteFreedTime)(...change),
+    async appointments(ctx, tx, change) {
+      await closeFulfilledEntries(ctx, tx, change);
+      await noteFreedTime(ctx, tx, change);
+    },
   },
   start: (ctx) => ctx.jobs.sweep('offer-openings', () => runDueRounds(ctx)),
   tidy: [forgetOldEntries],

@@ -9,7 +9,7 @@ import { linkedId } from '../../infra/links';
 import { type Desk, getAppointment } from '../appointments';
 import { bookFromPage, moveAsPatient } from '../booking';
 import { getPatient } from '../patients';
-import { changePractice } from '../profile';
+import { changePractice, getOpenPractice } from '../profile';
 import { dayOf, isOnOffer, loadPlace, occupiedMinOf } from '../slots';
 import { closeEntries } from './entries';
 
@@ -40,14 +40,7 @@ export async function openOffer(ctx: Context, token: string): Promise<OpenedOffe
   const entry = found(
     await db.selectFrom('waitlistEntries').selectAll().where('id', '=', offer.entryId).executeTakeFirst(),
   );
-  const practice = found(
-    await db
-      .selectFrom('professionals')
-      .selectAll()
-      .where('id', '=', entry.professionalId)
-      .where('deletionRequestedAt', 'is', null)
-      .executeTakeFirst(),
-  );
+  const practice = await getOpenPractice(db, entry.professionalId);
   const patient = await getPatient(db, practice.id, entry.patientId);
   const moving = entry.appointmentId ? await getAppointment(db, practice.id, entry.appointmentId) : undefined;
   const place = await loadPlace(db, {
